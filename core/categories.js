@@ -1,0 +1,20 @@
+/** The fixed category set, in default aisle order. */
+export const CATEGORIES = [
+  'produce',
+  'dairy_eggs',
+  'meat_fish',
+  'bakery',
+  'dry_goods',
+  'frozen',
+  'drinks',
+  'snacks',
+  'cleaning',
+  'personal_care',
+  'baby',
+  'other',
+];
+
+/** Returns `value` when it is in the fixed set, and `other` otherwise. */
+export function coerceCategory(value) {
+  return CATEGORIES.includes(value) ? value : 'other';
+}

@@ -1,0 +1,121 @@
+import { parseAmount, parseFlag, parseNumber } from './fields.js';
+import { formatIsoTime, parseIsraelEndTime, parseIsraelTime } from './israelTime.js';
+import { memoize } from './memoize.js';
+
+const PUBLIC_CLUB_PATTERN = /^0+(?![\d.])/;
+const DAYS_PER_WEEK = 7;
+
+const parseStart = memoize((text) => formatIsoTime(parseIsraelTime(...text.split('|'))));
+const parseEnd = memoize((text) => formatIsoTime(parseIsraelEndTime(...text.split('|'))));
+
+function joinDateAndHour(date = '', hour = '00:00') {
+  return `${date}|${hour}`;
+}
+
+/**
+ * `grouped`: the current layout, with terms per item inside groups. `flat`: terms once, then item
+ * codes. `itemized`: terms per item without groups. `line`: one row per promotion and item.
+ */
+function detectLayout(row) {
+  if (row.groups !== undefined) {
+    return 'grouped';
+  }
+  if (row.itemCode !== undefined) {
+    return 'line';
+  }
+  return row.items?.[0].rewardType === undefined ? 'flat' : 'itemized';
+}
+
+/** Collects the item codes of `items` into one set for each distinct combination of terms. */
+function createItemSets(items, getTermFields) {
+  const itemSetsByKey = new Map();
+  for (const item of items.filter(({ itemCode }) => itemCode !== undefined)) {
+    const fields = getTermFields(item);
+    const key = `${fields.rewardType} ${fields.minQuantity} ${fields.maxQuantity} ${fields.discountRate} ${fields.discountedPrice} ${fields.isWeighted} ${item.isGift} ${item.giftPrice}`;
+    if (!itemSetsByKey.has(key)) {
+      itemSetsByKey.set(key, {
+        rewardType: parseNumber(fields.rewardType),
+        minQuantity: parseNumber(fields.minQuantity) || null,
+        maxQuantity: parseNumber(fields.maxQuantity) || null,
+        discountType: parseNumber(fields.discountType),
+        discountRate: parseNumber(fields.discountRate) || null,
+        discountedPrice: parseAmount(fields.discountedPrice) || null,
+        giftCount: parseNumber(fields.giftCount) || null,
+        isWeighted: parseFlag(fields.isWeighted),
+        isGift: parseFlag(item.isGift),
+        giftPrice: parseAmount(item.giftPrice) || null,
+        itemCodes: [],
+      });
+    }
+    itemSetsByKey.get(key).itemCodes.push(item.itemCode);
+  }
+  return [...itemSetsByKey.values()];
+}
+
+function createGroup(sources, itemSets) {
+  const amounts = sources.flatMap((source) => [source.minimumPurchase, source.minimumBasket]);
+  const minimumBasket = amounts.reduce((max, text) => Math.max(max, parseAmount(text)), 0);
+  return { minimumBasket: minimumBasket || null, itemSets };
+}
+
+function createGroups(row, layout) {
+  if (layout === 'grouped') {
+    return row.groups.map((group) =>
+      createGroup(
+        [row, group],
+        createItemSets(group.items ?? [], (item) => item),
+      ),
+    );
+  }
+  if (layout === 'itemized') {
+    return [
+      createGroup(
+        [row, ...row.items],
+        createItemSets(row.items, (item) => item),
+      ),
+    ];
+  }
+  const giftItems = (row.giftItems ?? []).map((item) => ({ ...item, isGift: '1' }));
+  const items = layout === 'line' ? [row] : [...(row.items ?? []), ...giftItems];
+  return [
+    createGroup(
+      [row],
+      createItemSets(items, () => row),
+    ),
+  ];
+}
+
+/**
+ * Converts a promotion row to a record, or to `{ promotionId, reason }`. The record states the
+ * terms as published, with amounts in agorot; the build decides what they mean.
+ */
+export function createPromotionRecord(row) {
+  if (row.promotionId === undefined) {
+    return { promotionId: null, reason: 'missing PromotionID' };
+  }
+  const startsAt = parseStart(joinDateAndHour(row.startDate, row.startHour));
+  const endsAt = parseEnd(joinDateAndHour(row.endDate, row.endHour));
+  if ((row.startDate && startsAt === null) || (row.endDate && endsAt === null)) {
+    return {
+      promotionId: row.promotionId,
+      reason: `invalid period "${row.startDate ?? ''}" to "${row.endDate ?? ''}"`,
+    };
+  }
+  const layout = detectLayout(row);
+  return {
+    promotionId: row.promotionId,
+    description: row.description ?? '',
+    remarks: row.remarks ?? '',
+    layout,
+    startsAt,
+    endsAt,
+    updatedAt: parseStart(joinDateAndHour(row.updateTime)),
+    isActive: row.isActive === undefined || parseFlag(row.isActive),
+    isClubOnly: (row.clubIds ?? '0').split('\n').some((id) => !PUBLIC_CLUB_PATTERN.test(id)),
+    isCoupon: parseFlag(row.isCoupon),
+    isBasketDiscount: parseFlag(row.isBasketDiscount),
+    hasSchedule: row.days !== undefined && row.days.split(',').length < DAYS_PER_WEEK,
+    redemptionLimit: parseNumber(row.redemptionLimit) || null,
+    groups: createGroups(row, layout),
+  };
+}

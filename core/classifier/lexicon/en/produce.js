@@ -1,0 +1,21 @@
+export const PRODUCE = {
+  category: 'produce',
+  foods: `
+    agvaniot, apple, apricot, artichoke, arugula, asparagus, aubergine, avo, avocado, banana,
+    basil, beet, beetroot, bell pepper, berry, blackberry, blueberry, bok choy, broccoli,
+    broccolini, butternut, cabbage, cantaloupe, capsicum, carrot, cauliflower, celeriac, celery,
+    champignon, chard, cherry, chili, chilli, chives, cilantro, citrus, clementine, coriander,
+    corn, corn on the cob, courgette, cress, cucumber, cuke, daikon, dill, dragon fruit,
+    eggplant, endive, fennel, fig, fruit, garlic, garlic cloves, ginger, granny smith, grape,
+    grapefruit, green beans, greens, guava, habanero, herbs, honeydew, iceberg, jalapeno, kale,
+    kiwi, kohlrabi, kumquat, leek, lemon, lemongrass, lettuce, lime, loquat, lychee, mandarin,
+    mangetout, mango, melafefonim, melon, microgreens, mint, mushroom, nectarine, okra, onion,
+    orange, pak choi, papaya, parsley, parsnip, passion fruit, passionfruit, peach, pear, pepper,
+    peppers, persimmon, pineapple, pink lady, plantain, plum, pomegranate, pomelo, portobello,
+    potato, produce, pumpkin, quince, radicchio, radish, raspberry, rhubarb, rocket, romaine,
+    rosemary, runner beans, sage, salad, salad leaves, salad mix, satsuma, scallion, shallot,
+    shiitake, snap peas, snow peas, spinach, spring mix, sprouts, spud, squash, strawberry,
+    string beans, swede, sweet potato, tangerine, tarragon, thyme, tomato, turnip, veg,
+    vegetable, veggie, watercress, watermelon, yam, zucchini`,
+  hints: 'bunch, fresh, leaves, ripe, root',
+};

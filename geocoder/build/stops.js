@@ -1,0 +1,125 @@
+import { getBounds, isPointInPolygon } from 'geolib';
+import { getLocalityNames } from '../../core/localities/aliases.js';
+import { findMinimum, projectPosition } from '../../core/localities/plane.js';
+import { createNameKey, normalizeName } from '../../core/localities/tokenizeAddress.js';
+import { cleanText } from '../../core/text.js';
+import { createFeatureEntries, NAME_COSTS } from '../featureNames.js';
+import { createNameIndex, groupBy } from '../nameIndex.js';
+import { GENERIC_WORDS, isNumber } from '../vocabulary.js';
+import { createFeature, normalizeFeatureName } from './feature.js';
+
+const STOP_DESCRIPTION =
+  /^רחוב:\s*(?<street>.*?)(?: (?<number>\d+))?\s*עיר:\s*(?<city>.*?)\s*רציף:/;
+const DIRECTION_SUFFIX = / (?:[אבגד]'?|ל(?:צפון|דרום|מזרח|מערב))$/;
+// Stops at these sites say nothing about an address or a shop.
+const IGNORED_SITE = /^(?:בית ספר|בית כנסת|גנ ילדימ|מסעפ|כביש|כניסה|יציאה|מחנה|בית עלמינ|רציפ)/;
+const COMMERCIAL_SITE = /^(?:אזור תעשיה|מרכז מסחרי|קניונ)/;
+const MAX_RURAL_STOP_DISTANCE_METERS = 3000;
+const MAX_URBAN_STOP_DISTANCE_METERS = 15_000;
+
+const getDistanceToCenter = (position, locality) =>
+  Math.hypot(...projectPosition(position, locality));
+
+/** Returns a function that finds the locality of a stop, whose city may be a regional council. */
+function createLocalityFinder(localities, outlines) {
+  const nameIndex = createNameIndex(
+    localities.flatMap((locality) =>
+      [...getLocalityNames(locality), ...locality.aliases].map((name) => ({ name, locality })),
+    ),
+  );
+  const polygons = outlines.flatMap(({ properties, geometry }) => {
+    const locality = localities.find(({ code }) => code === properties.code);
+    const parts = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+    return locality ? parts.map(([ring]) => ({ locality, ring, bounds: getBounds(ring) })) : [];
+  });
+  const containsPosition = ({ ring, bounds }, { lat, lng }) =>
+    lat >= bounds.minLat && lat <= bounds.maxLat && isPointInPolygon({ lat, lng }, ring);
+
+  return (city, position) => {
+    const findNearest = (candidates, maxDistance) => {
+      const nearest = findMinimum(candidates, (item) => getDistanceToCenter(position, item));
+      return nearest && getDistanceToCenter(position, nearest) <= maxDistance ? nearest : null;
+    };
+    const namedLocalities = nameIndex.findExact(normalizeName(city)).map((m) => m.entry.locality);
+    return (
+      findNearest(namedLocalities, MAX_URBAN_STOP_DISTANCE_METERS) ??
+      polygons.find((polygon) => containsPosition(polygon, position))?.locality ??
+      findNearest(localities, MAX_RURAL_STOP_DISTANCE_METERS)
+    );
+  };
+}
+
+function parseStop(row, findLocality) {
+  const { street = '', number, city = '' } = STOP_DESCRIPTION.exec(row.stop_desc)?.groups ?? {};
+  const position = { lat: Number(row.stop_lat), lng: Number(row.stop_lon) };
+  return {
+    nameParts: row.stop_name.replaceAll("''", '"').split('/').map(cleanText),
+    street: street.replaceAll("''", '"'),
+    number: Number(number),
+    position,
+    locality: findLocality(city, position),
+  };
+}
+
+function isUsefulSiteName(name) {
+  const isIdentifying = (word) => word.length > 1 && !GENERIC_WORDS.has(word) && !isNumber(word);
+  return (
+    COMMERCIAL_SITE.test(name) || (!IGNORED_SITE.test(name) && name.split(' ').some(isIdentifying))
+  );
+}
+
+function addLocalityStops(locality, stops) {
+  const registryIndex = createNameIndex(createFeatureEntries(locality.features));
+  const localityKeys = getLocalityNames(locality).map(createNameKey);
+  const addedFeatures = new Map();
+
+  function findRegistryFeature(name) {
+    const exactMatches = registryIndex.findExact(name);
+    const matches = [...exactMatches, ...registryIndex.findPhonetic(name)].filter(
+      ({ entry }) => entry.nameCost < NAME_COSTS.partialNames,
+    );
+    return findMinimum(matches, (match) => match.entry.nameCost + match.spellingCost)?.entry
+      .feature;
+  }
+
+  function findOrAddFeature(text, isSite) {
+    const name = normalizeFeatureName(text);
+    const key = createNameKey(name);
+    const feature = findRegistryFeature(name) ?? addedFeatures.get(key);
+    if (feature || localityKeys.includes(key) || !isUsefulSiteName(name)) {
+      return feature;
+    }
+    addedFeatures.set(key, createFeature({ name: text, isSite }));
+    return addedFeatures.get(key);
+  }
+
+  // Streets come first, so that a stop named after a street does not add it as a site.
+  for (const { street, number, position } of stops) {
+    const feature = findOrAddFeature(street, false);
+    feature?.positions.push(position);
+    feature?.houses.push({ number, ...position });
+  }
+  for (const { nameParts, position } of stops) {
+    for (const part of nameParts) {
+      const feature =
+        findRegistryFeature(normalizeFeatureName(part)) ??
+        findOrAddFeature(part.replace(DIRECTION_SUFFIX, ''), true);
+      feature?.positions.push(position);
+    }
+  }
+  locality.features.push(...addedFeatures.values());
+}
+
+/**
+ * Adds what bus stops tell about each locality: house numbers from their descriptions, and cross
+ * streets, malls, industrial zones and other sites from their names.
+ */
+export function addStops(localities, { stops, outlines }) {
+  const findLocality = createLocalityFinder(localities, outlines);
+  const parsedStops = stops.map((row) => parseStop(row, findLocality));
+  for (const [locality, localityStops] of groupBy(parsedStops, (stop) => stop.locality)) {
+    if (locality) {
+      addLocalityStops(locality, localityStops);
+    }
+  }
+}

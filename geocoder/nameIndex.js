@@ -1,0 +1,105 @@
+import { createNameKey } from '../core/localities/tokenizeAddress.js';
+import { createPhoneticKey, isOneEditApart } from './spelling.js';
+import { createConsonantKey, getTransliterationCost } from './transliteration.js';
+import { isLatin } from './vocabulary.js';
+
+// A cost is the fraction of a match's score that an inexact spelling loses.
+const PHONETIC_COST = 0.15;
+const TYPO_COST = 0.25;
+const MIN_TRANSLITERATION_COST = 0.1;
+const TRANSLITERATION_COST_SCALE = 0.2;
+const MAX_ALIGNMENT_COST = 1;
+
+const MIN_INEXACT_LENGTH = 3;
+const MIN_TYPO_LENGTH = 4;
+
+/** Groups `items` by `getKey(item)`. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/**
+ * Indexes `entries`, each with a normalized `name`. Look-ups take a normalized name and return
+ * `{ entry, spellingCost }` for each match. Every table is built on its first use.
+ */
+export function createNameIndex(entries) {
+  let entriesByKey;
+  let entriesByPhoneticKey;
+  let entriesByConsonantKey;
+  let keysByLength;
+
+  const createMatches = (matchedEntries = [], spellingCost) =>
+    matchedEntries.map((entry) => ({ entry, spellingCost }));
+
+  function findExact(name) {
+    entriesByKey ??= groupBy(entries, (entry) => createNameKey(entry.name));
+    return createMatches(entriesByKey.get(createNameKey(name)), 0);
+  }
+
+  function findPhonetic(name) {
+    entriesByPhoneticKey ??= groupBy(entries, (entry) => createPhoneticKey(entry.name));
+    const phoneticKey = createPhoneticKey(name);
+    const letterCount = createNameKey(name).length;
+    // Two or three consonants are shared by unrelated names, unless the rest is nearly the same.
+    const isSimilar = (entry) =>
+      phoneticKey.length > MIN_INEXACT_LENGTH ||
+      isOneEditApart(createNameKey(entry.name), createNameKey(name));
+    return letterCount < MIN_INEXACT_LENGTH
+      ? []
+      : createMatches(entriesByPhoneticKey.get(phoneticKey)?.filter(isSimilar), PHONETIC_COST);
+  }
+
+  function findTypos(name) {
+    const key = createNameKey(name);
+    if (key.length < MIN_TYPO_LENGTH) {
+      return [];
+    }
+    keysByLength ??= groupBy(entriesByKey.keys(), (indexedKey) => indexedKey.length);
+    // One edit leaves the first or the last letter of a key unchanged.
+    const [firstLetter, lastLetter] = [key[0], key.at(-1)];
+    const isTypo = (indexedKey) =>
+      (indexedKey[0] === firstLetter || indexedKey.endsWith(lastLetter)) &&
+      isOneEditApart(key, indexedKey);
+    return [key.length - 1, key.length, key.length + 1]
+      .filter((length) => length >= MIN_TYPO_LENGTH)
+      .flatMap((length) => keysByLength.get(length)?.filter(isTypo) ?? [])
+      .flatMap((indexedKey) => createMatches(entriesByKey.get(indexedKey), TYPO_COST));
+  }
+
+  function findTransliterations(name) {
+    if (!isLatin(name) || name.length < MIN_INEXACT_LENGTH) {
+      return [];
+    }
+    entriesByConsonantKey ??= groupBy(
+      entries.filter((entry) => !isLatin(entry.name)),
+      (entry) => createConsonantKey(entry.name),
+    );
+    return (entriesByConsonantKey.get(createConsonantKey(name)) ?? []).flatMap((entry) => {
+      const alignmentCost = getTransliterationCost(name, entry.name);
+      const spellingCost = MIN_TRANSLITERATION_COST + alignmentCost * TRANSLITERATION_COST_SCALE;
+      return alignmentCost <= MAX_ALIGNMENT_COST ? [{ entry, spellingCost }] : [];
+    });
+  }
+
+  /** Returns the exact matches or, when there is none, the inexact ones. */
+  function findClosest(name) {
+    const exactMatches = findExact(name);
+    // A number one digit away is a different street, not a typo.
+    if (exactMatches.length > 0 || /\d/.test(name)) {
+      return exactMatches;
+    }
+    return [...findPhonetic(name), ...findTypos(name), ...findTransliterations(name)];
+  }
+
+  return { findExact, findPhonetic, findClosest };
+}

@@ -1,4 +1,4 @@
 <resources>
-    <color name="accent">#E8B4A6</color>
-    <color name="window_background">#1A1210</color>
+    <color name="accent">#EBB9AB</color>
+    <color name="window_background">#16100E</color>
 </resources>

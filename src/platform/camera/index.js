@@ -1,0 +1,4 @@
+import { CameraView } from './CameraView.js';
+
+/** The barcode camera, on react-native-vision-camera. */
+export const camera = { CameraView };

@@ -1,0 +1,2 @@
+/** The system clock, in epoch milliseconds. */
+export const clock = { getNow: () => Date.now() };

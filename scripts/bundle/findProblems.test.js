@@ -30,6 +30,12 @@ describe('findBundleProblems', () => {
     expect(checkModule('ios', 'node_modules/firebase/lite.js', source)).toEqual([]);
   });
 
+  test('reports a call that Hermes does not provide', () => {
+    expect(checkModule('ios', 'core/basket.js', 'totals.toSorted(compare)')).toEqual([
+      'core/basket.js calls .toSorted(), which Hermes does not provide',
+    ]);
+  });
+
   test('reports a native library only on the platform that does not link it', () => {
     const path = 'node_modules/scanner/index.js';
     expect(checkModule('ios', path)).toEqual([expect.stringContaining('scanner')]);

@@ -15,8 +15,8 @@ export function ShelfBackdrop({ isTorchOn }) {
         </RadialGradient>
         {PACKAGE_COLORS.map((color, index) => (
           <RadialGradient key={color} id={`shelf-package-${index}`}>
-            <Stop offset="0" stopColor={color} stopOpacity="0.3" />
-            <Stop offset="0.55" stopColor={color} stopOpacity="0.2" />
+            <Stop offset="0" stopColor={color} stopOpacity="0.18" />
+            <Stop offset="0.55" stopColor={color} stopOpacity="0.11" />
             <Stop offset="1" stopColor={color} stopOpacity="0" />
           </RadialGradient>
         ))}
@@ -28,8 +28,8 @@ export function ShelfBackdrop({ isTorchOn }) {
             key={`${x}-${y}`}
             cx={x + (shelfIndex % 2) * 30}
             cy={y}
-            rx="58"
-            ry="100"
+            rx="72"
+            ry="125"
             fill={`url(#shelf-package-${(shelfIndex * 2 + packageIndex) % PACKAGE_COLORS.length})`}
           />
         )),

@@ -1,0 +1,6 @@
+import { createRoot } from 'react-dom/client';
+import { Workbench } from './Workbench.js';
+
+createRoot(document.getElementById('root')).render(
+  <Workbench settings={import.meta.env.PREVIEW_SETTINGS} />,
+);

@@ -5,9 +5,11 @@ rules_version = '2';
 // rateLimits collection, is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // Bounds the reads that one query can bill. A query without a limit is denied.
+    // Bounds the reads that one query can bill. Documents that an offset skips are billed too.
     function hasBoundedLimit() {
-      return request.query.limit is int && request.query.limit <= 5000;
+      return request.query.limit is int
+        && request.query.limit <= 5000
+        && request.query.offset in [null, 0];
     }
 
     match /chains/{chainId} {

@@ -97,3 +97,18 @@ describe.each([
     await assertFails(firestore.doc(path).delete());
   });
 });
+
+// The client SDK has no offset, but the REST API does.
+test.each([
+  [0, 200],
+  [1, 403],
+])('a query with offset %i gets HTTP status %i', async (offset, expectedStatus) => {
+  const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${environment.projectId}/databases/(default)/documents`;
+  const response = await fetch(`${documentsUrl}:runQuery`, {
+    method: 'POST',
+    body: JSON.stringify({
+      structuredQuery: { from: [{ collectionId: 'prices' }], limit: 1, offset },
+    }),
+  });
+  expect(response.status).toBe(expectedStatus);
+});

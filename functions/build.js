@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { buildFunctions } from './buildFunctions.js';
+import { buildFunctions, writeLockfile } from './buildFunctions.js';
 
 const outputDirectory = fileURLToPath(new URL('dist', import.meta.url));
 await buildFunctions(outputDirectory);
+await writeLockfile(outputDirectory);
 console.log(`Built the functions in ${outputDirectory}`);

@@ -1,12 +1,15 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { execFile } from 'node:child_process';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { build } from 'esbuild';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 // The build keeps these project-relative paths, so the entry finds the gazetteer in both trees.
 const ENTRY_PATH = 'functions/index.js';
+const GAZETTEER_PATH = 'geocoder/data';
 
 // The Firebase CLI and runtime load these by name. Every other import is bundled.
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'];
@@ -40,8 +43,24 @@ export async function buildFunctions(outputDirectory) {
     format: 'esm',
     charset: 'utf8',
   });
+  await cp(
+    path.join(PROJECT_DIRECTORY, GAZETTEER_PATH),
+    path.join(outputDirectory, GAZETTEER_PATH),
+    { recursive: true },
+  );
   await writeFile(
     path.join(outputDirectory, 'package.json'),
     `${JSON.stringify(await createPackageManifest(), null, 2)}\n`,
   );
+}
+
+/** Adds the project's lockfile, pruned to the build's dependencies, so a deploy installs the tested versions. */
+export async function writeLockfile(outputDirectory) {
+  await cp(
+    path.join(PROJECT_DIRECTORY, 'package-lock.json'),
+    path.join(outputDirectory, 'package-lock.json'),
+  );
+  await promisify(execFile)('npm', ['install', '--package-lock-only', '--offline', '--no-audit'], {
+    cwd: outputDirectory,
+  });
 }

@@ -19,7 +19,7 @@ function logUnexpectedError(error) {
   logger.error('Unexpected error', {
     errorName: error.name,
     errorCode: error.code,
-    stackFrames: error.stack?.slice(error.stack.indexOf(error.message) + error.message.length),
+    stackFrames: error.stack?.split('\n').filter((line) => line.startsWith('    at ')),
   });
 }
 

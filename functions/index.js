@@ -1,13 +1,15 @@
+import { fileURLToPath } from 'node:url';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { FUNCTIONS_REGION } from '../core/region.js';
+import { loadGeocoder } from '../geocoder/index.js';
 import { createCallableHandler } from './createCallableHandler.js';
 import { createRateLimiter } from './rateLimit/createRateLimiter.js';
 import { RATE_LIMITS } from './rateLimit/rateLimits.js';
 import { requestCategories } from './requestCategories.js';
-import { sortRequestSchema } from './requestSchemas.js';
+import { geocodeRequestSchema, sortRequestSchema } from './requestSchemas.js';
 
 const modelBaseUrl = defineString('MODEL_BASE_URL', {
   description: 'Base URL of an OpenAI-compatible API, without /chat/completions',
@@ -16,6 +18,8 @@ const modelName = defineString('MODEL_NAME', {
   description: 'A chat model that supports JSON Schema response formats',
 });
 const modelApiKey = defineSecret('MODEL_API_KEY');
+
+const GAZETTEER_DIRECTORY = fileURLToPath(new URL('../geocoder/data', import.meta.url));
 
 const RUNTIME_OPTIONS = {
   region: FUNCTIONS_REGION,
@@ -26,6 +30,9 @@ const RUNTIME_OPTIONS = {
 };
 
 const firestore = getFirestore(initializeApp());
+
+// Loaded on first use, because the instances of sortCategories run this module too.
+let geocoder;
 
 /** `{ names }` to `{ categories }`, in the same order and from the fixed set. */
 export const sortCategories = onCall(
@@ -40,5 +47,18 @@ export const sortCategories = onCall(
         apiKey: modelApiKey.value(),
       }),
     }),
+  }),
+);
+
+/** `{ address }` to `{ lat, lng, label, precision, ... }` or `{ notFound: true, candidates? }`. */
+export const geocodeIsrael = onCall(
+  RUNTIME_OPTIONS,
+  createCallableHandler({
+    schema: geocodeRequestSchema,
+    rateLimiter: createRateLimiter({ firestore, ...RATE_LIMITS.geocodeIsrael }),
+    handleRequest: ({ address }) => {
+      geocoder ??= loadGeocoder(GAZETTEER_DIRECTORY);
+      return geocoder.geocodeAddress(address);
+    },
   }),
 );

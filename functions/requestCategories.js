@@ -2,10 +2,14 @@ import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import OpenAI from 'openai';
 import { coerceCategory } from '../core/categories.js';
+import { splitIntoBatches } from '../core/splitIntoBatches.js';
 import { createCategoryPrompt } from './categoryPrompt.js';
 
 // Leaves 3 s of the app's 15 s timeout for the network and the rate limiter.
 const MODEL_TIMEOUT_MS = 12_000;
+
+// A model writes its answer serially and loses count in a long one, so short batches run in parallel.
+const MODEL_BATCH_SIZE = 40;
 
 // A category costs about 4 tokens. The rest is headroom for a model that reasons first.
 const MAX_COMPLETION_TOKENS = 4096;
@@ -77,6 +81,11 @@ export async function requestCategories(
       throw reportFailure('failed-precondition', `${settingName} is not set.`);
     }
   }
-  const completion = await requestCompletion(names, { baseUrl, modelName, apiKey, timeoutMs });
-  return readCategories(completion, names.length);
+  const answers = await Promise.all(
+    splitIntoBatches(names, MODEL_BATCH_SIZE).map(async (batch) => {
+      const completion = await requestCompletion(batch, { baseUrl, modelName, apiKey, timeoutMs });
+      return readCategories(completion, batch.length);
+    }),
+  );
+  return answers.flat();
 }

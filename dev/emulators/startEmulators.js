@@ -1,26 +1,22 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { FUNCTIONS_REGION } from '../../core/region.js';
 import { MODEL_STUB_API_KEY, startModelStub } from '../model/startModelStub.js';
 import { allocatePorts, EMULATOR_HOST } from './allocatePorts.js';
 import { checkPrerequisites } from './checkPrerequisites.js';
+import { postCallable } from './postCallable.js';
 import { EMULATOR_PROJECT_ID } from './projectId.js';
 import { readFailureLine, startFirebaseCli } from './startFirebaseCli.js';
 import { writeRunDirectory } from './writeRunDirectory.js';
 
-const FUNCTION_NAMES = ['sortCategories'];
+const FUNCTION_NAMES = ['sortCategories', 'geocodeIsrael'];
 
 /**
  * Sends an invalid request, which starts the function's worker and proves that the build loads.
  * The CLI reports a successful start even when it does not.
  */
 async function warmUpFunction({ name, port, logPath }) {
-  const response = await fetch(
-    `http://${EMULATOR_HOST}:${port}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}/${name}`,
-    { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{"data":null}' },
-  );
-  await response.arrayBuffer();
+  const response = await postCallable({ host: `${EMULATOR_HOST}:${port}`, name, data: null });
   if (response.status !== 400) {
     throw new Error(`The function ${name} did not load: ${await readFailureLine(logPath)}`);
   }

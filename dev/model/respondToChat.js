@@ -1,3 +1,4 @@
+import { classifyItem } from '../../core/classifier/classifyItem.js';
 import { FAILURE_TRIGGERS } from './failureTriggers.js';
 
 const JSON_HEADERS = { 'Content-Type': 'application/json' };
@@ -29,7 +30,7 @@ function sendCategories(response, categories) {
  */
 export function respondToChat(response, { messages }) {
   const names = JSON.parse(messages.at(-1).content).map((item) => item.name);
-  const categories = names.map(() => 'other');
+  const categories = names.map((name) => classifyItem(name).category);
   const trigger = Object.values(FAILURE_TRIGGERS).find((name) => names.includes(name));
   const quotedNames = names.join(', ');
 

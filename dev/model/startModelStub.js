@@ -7,7 +7,7 @@ export const MODEL_STUB_API_KEY = 'stub-api-key';
 
 /**
  * Starts a local server with the OpenAI-compatible chat endpoint that sortCategories calls.
- * `onRequest({ headers, body })` observes each chat request.
+ * `onRequest(body)` observes each chat request.
  */
 export async function startModelStub({ port = 0, onRequest } = {}) {
   const server = createServer(async (request, response) => {
@@ -21,7 +21,7 @@ export async function startModelStub({ port = 0, onRequest } = {}) {
     }
     try {
       const body = await json(request);
-      onRequest?.({ headers: request.headers, body });
+      onRequest?.(body);
       respondToChat(response, body);
     } catch (error) {
       sendError(response, 400, error.message);

@@ -6,10 +6,8 @@ const IPV6_PREFIX_BYTE_COUNT = 7;
 /**
  * Identifies the caller from an X-Forwarded-For header: its IPv4 address or its IPv6 /56 prefix.
  *
- * Only the last entry is used. Google's front end appends the address that connected to it, and
- * passes on every earlier entry as the caller wrote it. Express's `request.ip` is the first entry,
- * because the Functions Framework trusts every proxy. Requests without an address, as in the
- * emulator, count as one client.
+ * Only the last entry is used: Google's front end writes it, while the caller may have written
+ * any earlier one. Requests without an address, as in the emulator, count as one client.
  */
 export function getClientNetwork(forwardedFor = '') {
   const lastEntry = forwardedFor.split(',').at(-1).trim();
@@ -21,5 +19,5 @@ export function getClientNetwork(forwardedFor = '') {
     return address.toString();
   }
   const prefix = address.toByteArray().fill(0, IPV6_PREFIX_BYTE_COUNT);
-  return `${ipaddr.fromByteArray(prefix)}/${IPV6_PREFIX_BYTE_COUNT * 8}`;
+  return `${ipaddr.fromByteArray(prefix).toRFC5952String()}/${IPV6_PREFIX_BYTE_COUNT * 8}`;
 }

@@ -1,15 +1,10 @@
 import { FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
-import { MAX_ITEM_NAME_LENGTH, MAX_SORT_NAME_COUNT } from '../../core/limits.js';
 import { coerceCategory } from '../../core/categories.js';
+import { MAX_ITEM_NAME_LENGTH, MAX_SORT_NAME_COUNT } from '../../core/limits.js';
 import { FUNCTIONS_REGION } from '../../core/region.js';
+import { splitIntoBatches } from '../../core/splitIntoBatches.js';
 
 const CALL_TIMEOUT_MS = 15_000;
-
-function splitIntoBatches(names) {
-  return Array.from({ length: Math.ceil(names.length / MAX_SORT_NAME_COUNT) }, (_, index) =>
-    names.slice(index * MAX_SORT_NAME_COUNT, (index + 1) * MAX_SORT_NAME_COUNT),
-  );
-}
 
 /** Calls the Cloud Functions. A failure rejects with a `code` such as `functions/unavailable`. */
 export function createFunctionsClient(firebaseApp) {
@@ -41,8 +36,8 @@ export function createFunctionsClient(firebaseApp) {
     async sortCategories(names) {
       // Catalog names have no length limit, and one long name would fail its whole batch.
       const truncatedNames = names.map((name) => name.slice(0, MAX_ITEM_NAME_LENGTH));
-      const batches = await Promise.all(splitIntoBatches(truncatedNames).map(sortBatch));
-      return batches.flat();
+      const batches = splitIntoBatches(truncatedNames, MAX_SORT_NAME_COUNT);
+      return (await Promise.all(batches.map(sortBatch))).flat();
     },
   };
 }

@@ -1,0 +1,6 @@
+/** Splits `items`, in order, into arrays of at most `batchSize`. */
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -1,5 +1,5 @@
 import { program } from 'commander';
-import { addFeedOptions } from './backend/feedOptions.js';
+import { addFeedOptions, getClockOffsetMs } from './backend/feedOptions.js';
 import { DEV_BACKEND_ADDRESS, startBackend } from './backend/startBackend.js';
 import { isPortFree } from './emulators/allocatePorts.js';
 import { checkPrerequisites } from './emulators/checkPrerequisites.js';
@@ -26,7 +26,11 @@ await runCommand(async ({ startService, signal }) => {
 
   console.log(`Starting the emulators and importing ${feeds ?? 'the sample feeds'}...`);
   const ports = { firestore: firestorePort, functions: functionsPort };
-  const settings = { backend: DEV_BACKEND_ADDRESS, now: asOf?.getTime(), hasSamplePrices: !feeds };
+  const settings = {
+    backend: DEV_BACKEND_ADDRESS,
+    clockOffsetMs: getClockOffsetMs(asOf),
+    hasSamplePrices: !feeds,
+  };
   const [backend, metro, preview] = await Promise.all([
     startService(startBackend({ ports, feedDirectory: feeds, asOf, signal })),
     startService(startMetro(PORTS.Metro)),

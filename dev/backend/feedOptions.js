@@ -12,12 +12,19 @@ function parseDirectory(text) {
   return directory;
 }
 
+// The evening, when that day's files are out and its promotions are still running.
+const getAsOfTime = (date) => parseIsraelTime(date, '20:00');
+
 function parseAsOf(text) {
-  const time = parseIsraelTime(text, '12:00');
-  if (time === null) {
-    throw new InvalidArgumentError('Expected a date such as 2025-08-21.');
+  if (!/^\d{4}-\d\d-\d\d$/.test(text) || getAsOfTime(text) === null) {
+    throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
   }
-  return new Date(time);
+  return text;
+}
+
+/** Returns what to add to the system time to reach the `--as-of` date, or 0 without one. */
+export function getClockOffsetMs(asOf) {
+  return asOf ? getAsOfTime(asOf) - Date.now() : 0;
 }
 
 /** Adds `--feeds` and `--as-of` to a commander `program`. */

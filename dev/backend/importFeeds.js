@@ -4,6 +4,7 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { DATA_DIRECTORY, PROJECT_ROOT } from '../paths.js';
 import { writeSampleFeeds } from '../sample/index.js';
+import { getClockOffsetMs } from './feedOptions.js';
 
 async function runCatalogCommand(args, { env, signal, isQuiet }) {
   const child = spawn(process.execPath, ['catalog/cli.js', ...args], {
@@ -22,7 +23,7 @@ async function runCatalogCommand(args, { env, signal, isQuiet }) {
 
 /**
  * Builds a catalog with the real importer, from `feedDirectory` or else from new sample feeds, and
- * publishes it to the Firestore emulator once `addressPromise` resolves. `asOf` is a Date.
+ * publishes it to the Firestore emulator once `addressPromise` resolves. `asOf` is YYYY-MM-DD.
  */
 export async function importFeeds({ feedDirectory, asOf, addressPromise, signal, isQuiet }) {
   await mkdir(DATA_DIRECTORY, { recursive: true });
@@ -32,14 +33,14 @@ export async function importFeeds({ feedDirectory, asOf, addressPromise, signal,
 
   try {
     if (!feedDirectory) {
-      const now = asOf?.getTime() ?? Date.now();
+      const now = Date.now() + getClockOffsetMs(asOf);
       await writeSampleFeeds({ outputDirectory: sampleDirectory, now });
     }
     await runCatalogCommand(
       [
         ...['build', '--feeds', feedDirectory ?? sampleDirectory, '--output', catalogDirectory],
         ...['--max-age-days', 'none'],
-        ...(asOf ? ['--as-of', asOf.toISOString()] : []),
+        ...(asOf ? ['--as-of', asOf] : []),
       ],
       { signal, isQuiet },
     );

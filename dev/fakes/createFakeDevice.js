@@ -6,8 +6,8 @@ const DEFAULT_STATE = {
   permissions: { camera: 'requestable', location: 'requestable' },
   // The status that a request gives while the permission is 'requestable'.
   permissionAnswers: { camera: 'granted', location: 'granted' },
-  // Dizengoff Center, Tel Aviv.
-  position: { lat: 32.0753, lng: 34.7752 },
+  // Central Tel Aviv, the position that the sample's showcase barcodes assume.
+  position: { lat: 32.0809, lng: 34.7806 },
   cameraError: null,
   isOnline: true,
   isForeground: true,

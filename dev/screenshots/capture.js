@@ -1,7 +1,7 @@
 import { InvalidArgumentError, Option, program } from 'commander';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import { addFeedOptions } from '../backend/feedOptions.js';
+import { addFeedOptions, getClockOffsetMs } from '../backend/feedOptions.js';
 import { findDevBackend, startBackend } from '../backend/startBackend.js';
 import { PROJECT_ROOT } from '../paths.js';
 import { startPreviewBuild } from '../preview/server/startPreviewBuild.js';
@@ -83,7 +83,7 @@ await runCommand(async ({ startService, signal }) => {
       viewport: { width, height },
       textScale,
     },
-    now: options.asOf?.getTime() ?? Date.now(),
+    clockOffsetMs: getClockOffsetMs(options.asOf),
     colorSchemes: options.scheme ? [options.scheme] : COLOR_SCHEMES,
     outputDirectory,
   });

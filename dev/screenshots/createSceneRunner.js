@@ -6,17 +6,16 @@ import { waitUntilSettled } from './driver/waitUntilSettled.js';
 
 const GRANTED_PERMISSIONS = { camera: 'granted', location: 'granted' };
 const SCREENSHOT_TIMEOUT_MS = 60_000;
-const SYNC_MARGIN_MS = 5 * 60_000;
 
 /**
  * Returns `runScene(scene, language)`, which resolves to `{ imagePaths, errors }`.
- * `phoneOptions` go to `openPhone`, and `now` (epoch ms) is the phone's time at each start.
+ * `phoneOptions` go to `openPhone`, and `clockOffsetMs` is added to the phone's time.
  */
-export function createSceneRunner({ phoneOptions, now, colorSchemes, outputDirectory }) {
+export function createSceneRunner({ phoneOptions, clockOffsetMs, colorSchemes, outputDirectory }) {
   const syncedFilesByLanguage = new Map();
 
   async function createSyncedFiles(language) {
-    const phone = await openPhone({ ...phoneOptions, language, deviceState: { now } });
+    const phone = await openPhone({ ...phoneOptions, language, deviceState: { clockOffsetMs } });
     try {
       await selectLanguage(phone.app);
       await completeSetup(phone.app);
@@ -38,17 +37,13 @@ export function createSceneRunner({ phoneOptions, now, colorSchemes, outputDirec
     return syncedFilesByLanguage.get(language);
   }
 
-  async function openScenePhone(
-    { isFirstLaunch = false, device = {}, clockOffsetMs = 0 },
-    language,
-  ) {
+  async function openScenePhone({ isFirstLaunch = false, device = {}, elapsedMs = 0 }, language) {
     const permissions = { ...(!isFirstLaunch && GRANTED_PERMISSIONS), ...device.permissions };
     return openPhone({
       ...phoneOptions,
       language,
       databaseFiles: isFirstLaunch ? [] : await getSyncedFiles(language),
-      // The margin keeps the clock later than the saved time of the initial sync.
-      deviceState: { ...device, permissions, now: now + SYNC_MARGIN_MS + clockOffsetMs },
+      deviceState: { ...device, permissions, clockOffsetMs: clockOffsetMs + elapsedMs },
     });
   }
 

@@ -19,7 +19,7 @@ const GLOBALS = {
 
 /**
  * Returns the Vite configuration for both the dev server and the one-off build.
- * `settings` is `{ backend, now, hasSamplePrices }`, which the workbench page reads.
+ * `settings` is `{ backend, clockOffsetMs, hasSamplePrices }`, which the workbench page reads.
  */
 export function createViteConfig(settings) {
   return {

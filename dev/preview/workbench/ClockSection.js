@@ -9,9 +9,8 @@ const STEPS = [
 ];
 const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'full', timeStyle: 'short' });
 
-export function ClockSection({ controls, clockOffsetMs }) {
+export function ClockSection({ controls, clockOffsetMs, initialOffsetMs }) {
   const [systemNow, setSystemNow] = useState(Date.now);
-  const [initialOffsetMs] = useState(clockOffsetMs);
 
   useEffect(() => {
     const timer = setInterval(() => setSystemNow(Date.now()), 1000);

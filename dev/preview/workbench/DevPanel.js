@@ -17,7 +17,6 @@ const ANSWER_OPTIONS = [
 ];
 const POSITION_OPTIONS = [
   ...SHOWCASE_POSITIONS.map(({ label, lat, lng }) => [{ lat, lng }, label]),
-  [{ lat: 33.817, lng: 35.49 }, 'Beirut (GPS interference)'],
   [{ errorCode: 'disabled' }, 'Location services off'],
   [{ errorCode: 'timeout' }, 'No fix (timeout)'],
 ];
@@ -83,7 +82,7 @@ function RecordedCallsSection({ device }) {
   );
 }
 
-export function DevPanel({ phone, textScale, hasSamplePrices, onScan, onRestart, onReinstall }) {
+export function DevPanel({ phone, settings, textScale, onScan, onRestart, onReinstall }) {
   const { controls } = phone;
   const device = useSyncExternalStore(controls.subscribe, controls.getState);
 
@@ -92,7 +91,7 @@ export function DevPanel({ phone, textScale, hasSamplePrices, onScan, onRestart,
       <ScanSection
         phone={phone}
         isCameraActive={device.isCameraActive}
-        hasSamplePrices={hasSamplePrices}
+        hasSamplePrices={settings.hasSamplePrices}
         onScan={onScan}
       />
       <Section title="Device">
@@ -122,7 +121,11 @@ export function DevPanel({ phone, textScale, hasSamplePrices, onScan, onRestart,
         permissions={device.permissions}
         permissionAnswers={device.permissionAnswers}
       />
-      <ClockSection controls={controls} clockOffsetMs={device.clockOffsetMs} />
+      <ClockSection
+        controls={controls}
+        clockOffsetMs={device.clockOffsetMs}
+        initialOffsetMs={settings.clockOffsetMs}
+      />
       <RecordedCallsSection device={device} />
       <div className="button-row wide">
         <button onClick={phone.pressBack}>Android Back</button>

@@ -9,17 +9,22 @@ export function Workbench({ settings }) {
   const [isPanelOpen, setPanelOpen] = useState(false);
   const { textScale = 1 } = readSavedDevice();
 
+  function saveDeviceState({ permissions, permissionAnswers, position, isOnline, clockOffsetMs }) {
+    updateSavedDevice({
+      deviceState: { permissions, permissionAnswers, position, isOnline },
+      clockAdvanceMs: clockOffsetMs - settings.clockOffsetMs,
+    });
+  }
+
   async function handleFrameLoad() {
     setPhone(null);
-    const saved = readSavedDevice();
+    const { deviceState, clockAdvanceMs = 0, ...saved } = readSavedDevice();
     const startedPhone = await frameRef.current.contentWindow.startPhone({
       backend: settings.backend,
-      deviceState: { ...saved.deviceState, now: settings.now },
+      deviceState: { ...deviceState, clockOffsetMs: settings.clockOffsetMs + clockAdvanceMs },
       textScale: saved.textScale,
     });
-    startedPhone.controls.subscribe(({ permissions, permissionAnswers, position, isOnline }) =>
-      updateSavedDevice({ deviceState: { permissions, permissionAnswers, position, isOnline } }),
-    );
+    startedPhone.controls.subscribe(saveDeviceState);
     setPhone(startedPhone);
   }
 
@@ -62,7 +67,7 @@ export function Workbench({ settings }) {
           <DevPanel
             phone={phone}
             textScale={textScale}
-            hasSamplePrices={settings.hasSamplePrices}
+            settings={settings}
             onScan={() => setPanelOpen(false)}
             onRestart={restartApp}
             onReinstall={reinstallApp}

@@ -145,7 +145,11 @@ export const CHAINS = [
     colour: '#A31515',
     chainType: 'supermarket',
     feedIds: ['7290639000004', '72906390'],
-    portal: createCerberusPortal('Stop_Market', 'https://url.retail.publishedprices.co.il'),
+    portal: createCerberusPortal(
+      'Stop_Market',
+      undefined,
+      'https://url.retail.publishedprices.co.il',
+    ),
   },
   {
     id: 'super-cofix',

@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { memoize } from './memoize.js';
 
 const TIME_ZONE = 'Asia/Jerusalem';
@@ -63,4 +63,9 @@ export function parseIsraelEndTime(dateText, hourText = '00:00') {
 
 export function formatIsoTime(time) {
   return time === null ? null : new Date(time).toISOString();
+}
+
+/** Returns the `YYYY-MM-DD` day in Israel of an ISO time. */
+export function formatIsraelDate(isoTime) {
+  return new TZDate(isoTime, TIME_ZONE).toISOString().slice(0, 10);
 }

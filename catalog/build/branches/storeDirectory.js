@@ -1,0 +1,84 @@
+import { findNearestLocality } from '../../../core/localities/index.js';
+import { CHAINS } from '../../chains.js';
+import { groupBy } from '../collections.js';
+import { cleanAddress, cleanBranchName, isPhysicalStore } from './storeText.js';
+
+/** Returns the chain that a store belongs to: the feed's own, or one published inside it. */
+function findStoreChain(feedChainId, subChainNumber) {
+  const subChain = CHAINS.find(
+    ({ parentFeed }) =>
+      parentFeed?.chainId === feedChainId && parentFeed.subChainNumber === subChainNumber,
+  );
+  return subChain ?? CHAINS.find(({ id }) => id === feedChainId);
+}
+
+/** Indexes the staged Stores files, and places their stores with `geocoder` and `overrides`. */
+export function createStoreDirectory({ storeFiles, overrides, geocoder }) {
+  const listingsByStore = groupBy(
+    storeFiles.flatMap(({ chainId, time, stores }) =>
+      stores.map((store) => ({ ...store, chainId, time })),
+    ),
+    ({ chainId, storeNumber }) => `${chainId}-${storeNumber}`,
+  );
+
+  function geocodeListing(listing, override, chain) {
+    const name = override.name ?? cleanBranchName(listing, chain);
+    const address = override.address ?? cleanAddress(listing.address);
+    const { lat, lng } = override;
+    const location =
+      lat === undefined
+        ? geocoder.geocodeBranch({ ...listing, ...override })
+        : {
+            lat,
+            lng,
+            precision: 'house',
+            city: override.city ?? findNearestLocality({ lat, lng }).name,
+          };
+    return (
+      location && {
+        name: name || address || location.city,
+        address,
+        city: location.city,
+        lat: location.lat,
+        lng: location.lng,
+        locationPrecision: location.precision,
+      }
+    );
+  }
+
+  return {
+    /** Returns the first of `storeNumbers` that a Stores file lists, or else the first. */
+    resolveStoreNumber(chainId, storeNumbers) {
+      return (
+        storeNumbers.find((number) => listingsByStore.has(`${chainId}-${number}`)) ??
+        storeNumbers[0]
+      );
+    },
+
+    /**
+     * Returns `{ id, chainId }` with the branch's name, address and location, or with the `reason`
+     * that it has none. The listing nearest to `time` is used, since stores move.
+     */
+    geocodeStore({ chainId: feedChainId, storeNumber, subChainNumber, time }) {
+      const [listing] = (listingsByStore.get(`${feedChainId}-${storeNumber}`) ?? []).toSorted(
+        (first, second) => Math.abs(first.time - time) - Math.abs(second.time - time),
+      );
+      const chain = findStoreChain(feedChainId, listing?.subChainNumber ?? subChainNumber);
+      const identity = { id: `${chain.id}-${storeNumber}`, chainId: chain.id };
+      const override = overrides[identity.id];
+      if (override?.isExcluded) {
+        return { ...identity, reason: 'excluded' };
+      }
+      if (listing === undefined && override === undefined) {
+        return { ...identity, reason: 'unlisted' };
+      }
+      const store = listing ?? { storeNumber, name: '', address: '', city: '' };
+      if (!isPhysicalStore(store) && override?.isExcluded !== false) {
+        return { ...identity, reason: 'online' };
+      }
+      const location = geocodeListing(store, override ?? {}, chain);
+      const listingText = [store.name, store.address, store.city].join(' | ');
+      return { ...identity, ...(location ?? { reason: 'unplaced', listingText }) };
+    },
+  };
+}

@@ -1,0 +1,43 @@
+/** Returns a Map from each key to the values that have it, in their original order. */
+export function groupBy(values, getKey) {
+  const groups = new Map();
+  for (const value of values) {
+    const key = getKey(value);
+    if (groups.has(key)) {
+      groups.get(key).push(value);
+    } else {
+      groups.set(key, [value]);
+    }
+  }
+  return groups;
+}
+
+/** Returns the first value with the highest score, or undefined when there is none. */
+export function findMaxBy(values, getScore) {
+  let bestValue;
+  let bestScore = -Infinity;
+  for (const value of values) {
+    const score = getScore(value);
+    if (score > bestScore) {
+      bestValue = value;
+      bestScore = score;
+    }
+  }
+  return bestValue;
+}
+
+export function incrementCount(counts, key, amount = 1) {
+  counts[key] = (counts[key] ?? 0) + amount;
+}
+
+/** Prices are compared by ratio, so the two middle values are averaged geometrically. */
+export function computeMedianPrice(prices) {
+  const sortedPrices = Float64Array.from(prices).sort();
+  const middleIndex = (sortedPrices.length - 1) / 2;
+  return Math.sqrt(sortedPrices[Math.floor(middleIndex)] * sortedPrices[Math.ceil(middleIndex)]);
+}
+
+/** Returns the larger price divided by the smaller. */
+export function computePriceRatio(firstPrice, secondPrice) {
+  return Math.max(firstPrice / secondPrice, secondPrice / firstPrice);
+}

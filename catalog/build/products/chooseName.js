@@ -1,0 +1,59 @@
+import { MAX_ITEM_NAME_LENGTH } from '../../../core/limits.js';
+import { findMaxBy, incrementCount } from '../collections.js';
+import { getWordStems } from './nameMatching.js';
+
+/** Longer names wrap to a third line on a phone. */
+const COMFORTABLE_LENGTH = 45;
+/** A word that only one chain uses still adds a little information. */
+const BASE_WORD_SCORE = 0.2;
+const TRUNCATION_PENALTY = 1.2;
+
+const PATTERN_SCORES = [
+  { pattern: /[א-ת]/, score: 3 },
+  { pattern: /\d (גרם|מ"ל|ק"ג|ליטר|יח)/, score: 0.4 },
+  { pattern: /\d%/, score: 0.3 },
+  // Abbreviations, such as "מ.עשיר", and fragments
+  { pattern: /[א-ת]\./, score: -1 },
+  { pattern: / [א-ת]( |$)/, score: -0.7 },
+  { pattern: /…$/, score: -0.7 },
+  { pattern: /[/(*]| - /, score: -0.3 },
+  { pattern: /(?<!שלב|מידה|מספר|מס'?) \d+$/, score: -0.4 },
+];
+
+function scoreName({ text, isTruncated, stems }, getSupport) {
+  const wordScore = [...stems].reduce((sum, stem) => sum + BASE_WORD_SCORE + getSupport(stem), 0);
+  const patternScore = PATTERN_SCORES.reduce(
+    (sum, { pattern, score }) => sum + (pattern.test(text) ? score : 0),
+    0,
+  );
+  const lengthPenalty = Math.max(0, text.length - COMFORTABLE_LENGTH) / 12;
+  return wordScore + patternScore - lengthPenalty - (isTruncated ? TRUNCATION_PENALTY : 0);
+}
+
+/** True when another name continues this one in the middle of a word. */
+function isCutCopy({ text }, candidates) {
+  return candidates.some(
+    (other) => other.text.startsWith(text) && /^[^\s,…]/.test(other.text.slice(text.length)),
+  );
+}
+
+/**
+ * Returns the name that best covers the words on which the chains agree, preferring complete and
+ * unabbreviated ones. Null when no chain names the product.
+ */
+export function chooseName(items) {
+  const chainCountsByStem = Object.create(null);
+  const candidates = items.flatMap(({ names }) => {
+    const chainCandidates = names.map((name) => ({ ...name, stems: getWordStems(name.text) }));
+    new Set(chainCandidates.flatMap(({ stems }) => [...stems])).forEach((stem) =>
+      incrementCount(chainCountsByStem, stem),
+    );
+    return chainCandidates;
+  });
+  const getSupport = (stem) => Math.sqrt((chainCountsByStem[stem] - 1) / items.length);
+  const bestCandidate = findMaxBy(
+    candidates.filter((candidate) => !isCutCopy(candidate, candidates)),
+    (candidate) => scoreName(candidate, getSupport) + candidate.text.length / 1000,
+  );
+  return bestCandidate?.text.slice(0, MAX_ITEM_NAME_LENGTH) ?? null;
+}

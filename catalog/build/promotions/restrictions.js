@@ -1,0 +1,49 @@
+import { MAX_QUANTITY } from '../../../core/limits.js';
+
+/** Some chains put 0.01 or 1.00 in the minimum purchase field to mean none. */
+const MAX_NOMINAL_BASKET = 500;
+const PAYMENT_METHOD_REMARK = 'אמצעי תשלום';
+
+/**
+ * Returns `{ condition, minimumBasket }` from the fields and the description together, or null
+ * when a minimum basket is mentioned and its amount is unknown.
+ */
+export function readCondition(record, description) {
+  const amount = Math.max(
+    description.minimumBasket,
+    ...record.groups.map((group) => group.minimumBasket),
+  );
+  const minimumBasket = amount > MAX_NOMINAL_BASKET ? amount : null;
+  if (description.hasMinimumBasket && (minimumBasket ?? 0) < 2 * MAX_NOMINAL_BASKET) {
+    return null;
+  }
+  if (record.isCoupon || description.isCoupon) {
+    return { condition: 'coupon', minimumBasket };
+  }
+  if (
+    record.isClubOnly ||
+    description.isClubOnly ||
+    record.remarks.includes(PAYMENT_METHOD_REMARK)
+  ) {
+    return { condition: 'club', minimumBasket };
+  }
+  return { condition: minimumBasket === null ? null : 'minimumBasket', minimumBasket };
+}
+
+/**
+ * Returns the whole units or kilograms that a promotion covers, or null when it has no cap.
+ * Where the fields and the description differ, the lowest cap is used.
+ */
+export function readMaxQuantity({ record, terms, description, reward }) {
+  const redemptionQuantity = Math.max(reward.bundleQuantity ?? 1, reward.minQuantity ?? 1);
+  const convertToUnits = (quantity, isRedemptionCount) =>
+    isRedemptionCount || quantity < redemptionQuantity ? quantity * redemptionQuantity : quantity;
+  const caps = [
+    reward.maxQuantity,
+    terms.maxQuantity && convertToUnits(terms.maxQuantity, record.layout === 'line'),
+    record.redemptionLimit && convertToUnits(record.redemptionLimit, true),
+    description.cap && convertToUnits(description.cap.quantity, description.cap.isRedemptionCount),
+  ];
+  const maxQuantity = Math.floor(Math.min(...caps.filter((cap) => cap > 0)));
+  return maxQuantity < MAX_QUANTITY ? maxQuantity : null;
+}

@@ -1,0 +1,67 @@
+import { PACK_FORMAT } from '../../core/pack/container.js';
+
+const SNAPSHOT_PATH = 'meta/snapshot';
+const STATE_PATH = 'meta/publisher';
+
+/** A replaced version's packs stay this long, for phones that are still downloading them. */
+const GRACE_PERIOD_MS = 48 * 60 * 60 * 1000;
+
+// `documentManifestIds` lists the versions that `products` and `prices` may hold documents from:
+// one after a finished publish, more after a killed one. Null stands for the empty database.
+const INITIAL_STATE = { revision: 0, documentManifestIds: [null], replacedVersions: [] };
+
+/** Reads `meta/snapshot` and `meta/publisher`, and returns the two steps that update them. */
+export async function openPublisherState(store) {
+  let state = (await store.getDocument(STATE_PATH)) ?? INITIAL_STATE;
+  const snapshot = (await store.getDocument(SNAPSHOT_PATH)) ?? {};
+  const publishedManifestId = snapshot.manifestId ?? null;
+  if (publishedManifestId !== null && snapshot.format !== PACK_FORMAT) {
+    throw new Error(`The published pack format is ${snapshot.format}; expected ${PACK_FORMAT}.`);
+  }
+
+  async function commit(stateChanges, nextSnapshot) {
+    const nextState = { ...state, ...stateChanges, revision: state.revision + 1 };
+    await store.runTransaction(STATE_PATH, (storedState) => {
+      if ((storedState ?? INITIAL_STATE).revision !== state.revision) {
+        throw new Error('Another publish ran at the same time. Run this one again.');
+      }
+      return [
+        { path: STATE_PATH, data: nextState },
+        { path: SNAPSHOT_PATH, data: nextSnapshot },
+      ];
+    });
+    state = nextState;
+  }
+
+  return {
+    publishedManifestId,
+
+    /** Marks the mutable collections as changing. Resolves to the versions that they hold. */
+    async beginDocuments(manifestId, isPacksOnly) {
+      const baselineIds = state.documentManifestIds;
+      await commit(
+        isPacksOnly ? {} : { documentManifestIds: [...new Set([...baselineIds, manifestId])] },
+        { ...snapshot, isPublishing: true },
+      );
+      return baselineIds;
+    },
+
+    /** Points phones at `manifestId`. Resolves to the ids of the manifests that must be kept. */
+    async switchSnapshot({ manifestId, isPacksOnly, now }) {
+      const publishedAt = new Date(now).toISOString();
+      const replacedVersions = state.replacedVersions.filter(
+        ({ replacedAt }) => now - Date.parse(replacedAt) < GRACE_PERIOD_MS,
+      );
+      if (publishedManifestId !== null && publishedManifestId !== manifestId) {
+        replacedVersions.push({ manifestId: publishedManifestId, replacedAt: publishedAt });
+      }
+      const documentManifestIds = isPacksOnly ? state.documentManifestIds : [manifestId];
+      await commit(
+        { replacedVersions, documentManifestIds },
+        { version: manifestId, manifestId, format: PACK_FORMAT, publishedAt, isPublishing: false },
+      );
+      const replacedIds = replacedVersions.map((version) => version.manifestId);
+      return [...new Set([manifestId, ...replacedIds, ...documentManifestIds])].filter(Boolean);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { toBranch, toChain } from '../../core/pack/documents.js';
+import { createPriceTableBuilder } from '../../core/pack/priceTable.js';
+
+const MAX_KEPT_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** A chain with less than this share of its published prices has shrunk abruptly. */
+const MIN_PRICE_SHARE = 0.5;
+
+export function countPrices(branches) {
+  return branches.reduce((count, branch) => count + branch.priceCount, 0);
+}
+
+async function readChain(chain, allBranches, readOffers) {
+  const { table, addBranch } = createPriceTableBuilder();
+  const branches = [];
+  for (const branch of allBranches.toSorted((a, b) => a.id.localeCompare(b.id, 'en'))) {
+    const offers = await readOffers(branch.id);
+    if (offers.length > 0) {
+      addBranch(offers);
+      branches.push({ ...toBranch(branch), priceCount: offers.length });
+    }
+  }
+  return { chain: chain && toChain(chain), branches, table };
+}
+
+/**
+ * Chooses between a chain's built and published prices. Resolves to
+ * `{ status, chain, branches, table }`, where `status` is `built`, or the reason that the
+ * published prices stay: `skipped`, `failed` or `shrank`.
+ */
+export async function selectChain(chainId, { builtCatalog, previous, onlyChainId, canShrink }) {
+  const filterBranches = (branches) => branches.filter((branch) => branch.chainId === chainId);
+  const publishedBranches = filterBranches(previous?.manifest.branches ?? []);
+  const keepPublished = async (status, branches) => ({
+    status,
+    ...(await readChain(previous?.chainsById.get(chainId), branches, previous?.readOffers)),
+  });
+
+  if (onlyChainId !== undefined && chainId !== onlyChainId) {
+    return keepPublished('skipped', publishedBranches);
+  }
+  const recentBranches = publishedBranches.filter(
+    (branch) =>
+      Date.parse(builtCatalog.asOf) - Date.parse(branch.priceUpdatedAt) <= MAX_KEPT_AGE_MS,
+  );
+  if (builtCatalog.failedChainIds.includes(chainId) && recentBranches.length > 0) {
+    return keepPublished('failed', recentBranches);
+  }
+  const built = await readChain(
+    builtCatalog.chains.find((chain) => chain.id === chainId),
+    filterBranches(builtCatalog.branches),
+    (branchId) => builtCatalog.readOffers(branchId),
+  );
+  if (!canShrink && countPrices(built.branches) < countPrices(recentBranches) * MIN_PRICE_SHARE) {
+    return keepPublished('shrank', recentBranches);
+  }
+  return { status: 'built', ...built };
+}

@@ -1,0 +1,68 @@
+import { splitIntoChunks } from './collections.js';
+import { decodeBarcodes, decodePrices, encodeBarcodes, encodePrices } from './columns.js';
+
+/**
+ * @typedef {object} ChainBase The offers that several branches of a chain share.
+ * @property {string[]} barcodes In pack order.
+ * @property {number[]} offerStarts Item n's offers are at `offerStarts[n]` up to
+ *   `offerStarts[n + 1]` in `prices` and `promotionIndexes`, most common first.
+ * @property {number[]} prices
+ * @property {number[]} promotionIndexes
+ * @property {string[]} promotionSets
+ */
+
+// The sizes bound the time that decoding one pack blocks the JavaScript thread.
+const ITEMS_PER_PACK = 6000;
+const PROMOTION_SETS_PER_PACK = 2000;
+
+function encodeItemPack(base, startIndex, barcodes) {
+  const starts = base.offerStarts.slice(startIndex, startIndex + barcodes.length + 1);
+  const sliceOffers = (column) => column.slice(starts[0], starts[barcodes.length]);
+  const { barcodeGaps, otherBarcodes } = encodeBarcodes(barcodes);
+  return {
+    text: JSON.stringify(otherBarcodes),
+    columns: [
+      barcodeGaps,
+      barcodes.map((_, index) => starts[index + 1] - starts[index]),
+      ...encodePrices(sliceOffers(base.prices)),
+      sliceOffers(base.promotionIndexes),
+    ],
+  };
+}
+
+/** Returns the contents of the packs that hold `base`. */
+export function encodeChainBase(base) {
+  return {
+    itemPacks: splitIntoChunks(base.barcodes, ITEMS_PER_PACK).map((barcodes, index) =>
+      encodeItemPack(base, index * ITEMS_PER_PACK, barcodes),
+    ),
+    promotionPacks: splitIntoChunks(base.promotionSets, PROMOTION_SETS_PER_PACK).map((sets) => ({
+      text: sets.join('\n'),
+    })),
+  };
+}
+
+/** Reads the base of a manifest's `chain`. `readPack(packId)` resolves to a pack's content. */
+export async function readChainBase(chain, readPack) {
+  const base = {
+    barcodes: [],
+    offerStarts: [0],
+    prices: [],
+    promotionIndexes: [],
+    promotionSets: [],
+  };
+  for (const packId of chain.itemPackIds) {
+    const { text, columns } = await readPack(packId);
+    const [barcodeGaps, offerCounts, shekelDeltas, agorot, promotionIndexes] = columns;
+    let offerEnd = base.prices.length;
+    base.offerStarts = base.offerStarts.concat(offerCounts.map((count) => (offerEnd += count)));
+    base.barcodes = base.barcodes.concat(decodeBarcodes(barcodeGaps, JSON.parse(text)));
+    base.prices = base.prices.concat(decodePrices(shekelDeltas, agorot));
+    base.promotionIndexes = base.promotionIndexes.concat(promotionIndexes);
+  }
+  for (const packId of chain.promotionPackIds) {
+    const { text } = await readPack(packId);
+    base.promotionSets = base.promotionSets.concat(text.split('\n'));
+  }
+  return base;
+}

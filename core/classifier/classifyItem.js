@@ -1,39 +1,38 @@
 import { MAX_ITEM_NAME_LENGTH } from '../limits.js';
-import { createWordCorrector } from './correctWord.js';
+import { createWordCorrector } from './correctWords.js';
 import { LEXICON_SECTIONS } from './lexicon/index.js';
-import { matchTerms } from './matchTerms.js';
-import { createOverrideFinder } from './overrides.js';
+import { hasRole, matchTerms } from './matchTerms.js';
+import { findOverride, listMarkerWords, parseOverrideRules } from './overrides.js';
 import { scoreCategories } from './scoreCategories.js';
 import { buildTermTrie } from './termTrie.js';
 import { isHebrew, splitWords } from './words.js';
 
 const MIN_CONFIDENT_MARGIN = 6;
+const MIN_AMBIGUOUS_MARGIN = 16;
+const MAX_SHORT_NAME_WORD_COUNT = 3;
+
+// Bounds the time spent on text that is mostly unknown words.
+const MAX_CORRECTED_WORD_COUNT = 3;
 
 // Built on first use, so that importing this module costs nothing at app start.
 let trie;
-let findOverride;
-let correctWord;
+let overrideRules;
+let correctWords;
 
 function classifyWords(words) {
   const matches = matchTerms(words, trie);
   const [best, runnerUp] = scoreCategories(matches, !words.some(isHebrew));
   const [category, score] = best ?? [null, 0];
-  const override = findOverride(words, category);
+  const override = findOverride(overrideRules, words, category);
+  const isAmbiguous = matches.some((match) => hasRole(match, 'ambiguous'));
+  const minMargin = isAmbiguous ? MIN_AMBIGUOUS_MARGIN : MIN_CONFIDENT_MARGIN;
   return {
     category: override ?? category ?? 'other',
-    isConfident: override !== null || score - (runnerUp?.[1] ?? 0) >= MIN_CONFIDENT_MARGIN,
-    score,
+    isConfident: override !== null || score - (runnerUp?.[1] ?? 0) >= minMargin,
     unknownIndexes: matches
       .filter(({ senses }) => senses.length === 0)
       .map(({ startIndex }) => startIndex),
   };
-}
-
-function correctWords(words, indexes) {
-  correctWord ??= createWordCorrector(trie);
-  return words.flatMap((word, index) =>
-    indexes.includes(index) ? correctWord(word, index === words.length - 1) : word,
-  );
 }
 
 /**
@@ -42,11 +41,20 @@ function correctWords(words, indexes) {
  */
 export function classifyItem(name) {
   trie ??= buildTermTrie(LEXICON_SECTIONS);
-  findOverride ??= createOverrideFinder();
+  overrideRules ??= parseOverrideRules();
   const words = splitWords(name.trim().slice(0, MAX_ITEM_NAME_LENGTH));
   const { category, isConfident, unknownIndexes } = classifyWords(words);
-  if (isConfident || unknownIndexes.length === 0) {
+  // In a short name one typo can hide the head noun: "orange juce" is not an orange.
+  const shouldCorrect = !isConfident || words.length <= MAX_SHORT_NAME_WORD_COUNT;
+  if (!shouldCorrect || unknownIndexes.length === 0) {
     return { category, isConfident };
   }
-  return { category: classifyWords(correctWords(words, unknownIndexes)).category, isConfident };
+  correctWords ??= createWordCorrector(trie, listMarkerWords(overrideRules));
+  const corrected = classifyWords(
+    correctWords(words, unknownIndexes.slice(0, MAX_CORRECTED_WORD_COUNT)),
+  );
+  return {
+    category: corrected.category,
+    isConfident: isConfident && corrected.category === category,
+  };
 }

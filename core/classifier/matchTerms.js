@@ -66,3 +66,7 @@ export function matchTerms(words, trie) {
   }
   return matches;
 }
+
+export function hasRole(match, role) {
+  return match.senses.some((sense) => sense.role === role);
+}

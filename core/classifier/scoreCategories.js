@@ -1,3 +1,5 @@
+import { hasRole } from './matchTerms.js';
+
 /**
  * `weight` is the vote of a term in the head position. `decay` scales the votes of the nouns that
  * come after it, and `minWeight` is the floor of a scaled vote. Brands and hints do not depend on
@@ -7,17 +9,17 @@ const ROLES = {
   heads: { weight: 14, minWeight: 2.5, decay: 0.25 },
   foods: { weight: 8, minWeight: 0.5, decay: 0.45 },
   generics: { weight: 5, minWeight: 1, decay: 0.8 },
-  brands: { weight: 9, minWeight: 6, decay: 0.7 },
+  brands: { weight: 10, minWeight: 7, decay: 0.6 },
   hints: { weight: 2.5, minWeight: 2.5, decay: 1 },
 };
 const MODIFIER_FACTOR = 0.25;
 const FLAVOUR_FACTOR = 0.3;
 
-const startsModifier = ({ senses }) => senses.some(({ role }) => role === 'prepositions');
-
 /** Orders `matches` by how likely each is the head noun: first in Hebrew, last in English. */
 function orderHeadFirst(matches, isHeadLast) {
-  const modifierIndex = matches.findIndex((match, index) => index > 0 && startsModifier(match));
+  const modifierIndex = matches.findIndex(
+    (match, index) => index > 0 && hasRole(match, 'prepositions'),
+  );
   const phraseLength = modifierIndex === -1 ? matches.length : modifierIndex;
   const phrase = matches.slice(0, phraseLength);
   const modifiers = matches

@@ -1,7 +1,8 @@
 import { normalizeText } from '../text.js';
 
 const WORD = /[א-ת]+|[a-z]+|%/g;
-const DOUBLED_VOWEL_LETTER = /([וי])\1+/g;
+// A doubled ו stays before ח, where it tells מלווח (a pastry) from מלוח (salty).
+const DOUBLED_VOWEL_LETTER = /(י)י+|(ו)ו+(?!ח)/g;
 const HEBREW_LETTER = /[א-ת]/;
 
 // normalizeText drops commas but keeps digits, which no term contains.
@@ -9,7 +10,7 @@ const TERM_SEPARATOR = ' 0 ';
 
 /** Makes full and defective Hebrew spellings equal: עגבנייה and עגבניה, וופל and ופל. */
 function normalizeSpelling(text) {
-  return normalizeText(text).replace(DOUBLED_VOWEL_LETTER, '$1');
+  return normalizeText(text).replace(DOUBLED_VOWEL_LETTER, '$1$2');
 }
 
 export function isHebrew(text) {

@@ -11,7 +11,10 @@ import { HEBREW_SECTIONS } from './he/index.js';
  * - `hints`: words that only lean towards a category. A hint may be listed in several.
  * - `compounds`: heads of several words, grouped by their first word.
  *
- * The `common` sections have no category. Their `prepositions` start a modifier (בטעם, with), and
- * their `neutrals` are valid words that must not be inflected or corrected into a term.
+ * The `common` sections have no category:
+ *
+ * - `prepositions`: words that start a modifier (בטעם, with).
+ * - `neutrals`: valid words that must not be inflected or corrected into a term.
+ * - `ambiguous`: terms sold in two aisles (טחינה), which alone do not make an answer confident.
  */
 export const LEXICON_SECTIONS = [...HEBREW_SECTIONS, ...ENGLISH_SECTIONS];

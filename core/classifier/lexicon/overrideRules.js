@@ -10,45 +10,101 @@ export const OVERRIDE_RULES = [
     // For an animal.
     category: 'other',
     markers: `
-      כלב, כלבים, לכלב, לכלבים, לכלבה, חתול, חתולים, לחתול, לחתולים, לחתולה, לגורים, גורים, לתוכי,
+      כלב, הכלב, החתול, כלבים, לכלב, לכלבים, לכלבה, חתול, חתולים, לחתול, לחתולים, לחתולה, לגורים, גורים, לתוכי,
       לתוכים, לציפורים, לאוגר, לארנב, מכרסמים, לחיות, חיות מחמד, אוכל לדגים, מזון לדגים, בונזו,
       דוגלי, פריסקיז, פנסי פיסט, ויסקס, וויסקאס, פדיגרי, פורינה, פרופלאן, לה קט, פיין קט, פיין דוג,
       פרמיו, סימבה, רויאל קנין, dog, dogs, cat, cats, puppy, kitten, kitty, pet, pets, hamster,
       parrot, bird, fish food, whiskas, friskies, pedigree, purina, bonzo`,
     exceptions: `
-      hot dog, hot dogs, corn dog, corn dogs, kit cat, hello kitty, חתול מחייך, לשונות חתול,
-      לשון חתול`,
+      hot dog, hot dogs, corn dog, corn dogs, kit cat, hello kitty, החתול המחייך, לשונות חתול,
+      לשון חתול, חתולים מידה`,
   },
   {
     category: 'baby',
     markers: `
       תינוק, תינוקות, לתינוק, לתינוקת, לתינוקות, לתינו, לפעוטות, פעוטות, לבייבי, החתלה, להחתלה,
-      מטרנה, סימילאק, סימילק, נוטרילון, גרבר, האגיס, פמפרס, infant, newborn, toddler, babies,
+      מטרנה, סימילאק, סימילק, נוטרילון, גרבר, האגיס, פמפרס, infant, newborn, toddler, for babies,
       for baby, materna, similac, nutrilon, gerber, huggies, pampers, diaper, nappy`,
     exceptions: 'כביסה, לכביסה, מקסימה, בדין, laundry',
+  },
+  {
+    // Laundry and house products that share a noun with toiletries: מרכך, שמפו, סבון, בושם.
+    category: 'cleaning',
+    replaces: ['personal_care', 'baby'],
+    markers: `
+      כביסה, לכביסה, בדים, לבדים, למייבש, כלים, לכלים, למדיח, אסלה, לאסלה, רצפה, לרצפה, רצפות, לרצפות,
+      שטיחים, לשטיחים, משטחים, מקסימה, בדין, לנור, סנובון, איירוויק, כתמים, אבנית, לגיהוץ, סוד, ריצפז, קוויק, תינוקלין, laundry,
+      fabric, carpet, floor`,
+  },
+  {
+    // Brands that sell only for babies, whatever the product.
+    category: 'baby',
+    replaces: ['personal_care', 'produce', 'dry_goods', 'snacks', 'drinks'],
+    markers: `
+      פרינוק, פרינו, חטיפטף, כתמטמינים, פדיאשור, סופטקר, מוסטלה, ג'ונסון, ג'ונסונס, סרקל, קמיל בלו, בובספוג,
+      בייבינטורל, בייביסיטר, לפני שינה, לפני השינה, johnsons, mustela`,
   },
   {
     // Children's bath and skin products.
     category: 'baby',
     replaces: ['personal_care'],
     markers: `
-      בייבי, ילדים, לילדים, לילדות, קידס, דמע, דמעות, פיות, בוב ספוג, baby, kids, kid, children,
+      בייבי, ילדים, לילדים, לילדי, אלדמע, לילדות, קידס, דמע, דמעות, פיות, בוב ספוג, baby, kids, kid, children,
       childrens`,
     exceptions: `
       שיניים, משחת, מברשת, מברשות, פה, קולגייט, אורביטול, אלמקס, הגנה, אולטרסול, גארד, סקינגארד,
-      spf, פלסטר, פלסטרים, ויטמין, ויטמינים, אקמול, נורופן, סירופ, דאודורנט, toothpaste, toothbrush,
+      spf, פלסטר, פלסטרים, ויטמין, אקמול, נורופן, סירופ, דאודורנט, toothpaste, toothbrush,
       sunscreen, vitamins, vitamin, plasters, tylenol, advil`,
   },
   {
     category: 'frozen',
-    replaces: [...FRESH_CATEGORIES, 'bakery', 'dairy_eggs', 'dry_goods', 'snacks', null],
+    replaces: [...FRESH_CATEGORIES, 'bakery', 'dairy_eggs', 'dry_goods', 'snacks', 'other', null],
     markers: `
       קפוא, קפואה, קפואים, קפואות, קפו, מוקפא, מוקפאת, מוקפאים, מוקפאות, מוקפ, סנפרוסט, דורות,
-      טבעול, מאמא עוף, frozen, frozn, sunfrost`,
+      טבעול, מאמא עוף, מהפריזר, frozen, frozn, sunfrost`,
+  },
+  {
+    // Meat substitutes.
+    category: 'frozen',
+    replaces: ['meat_fish'],
+    markers: `
+      צמחוני, צמחונית, צמחוניות, צמחי, טבעוני, טבעוניות, הצומח, מהצומח, ביונד, רידיפיין, וונדרס,
+      vegan, vegetarian, veggie, meatless, plant based`,
+  },
+  {
+    // Coated or factory-packed cuts, which are sold frozen unless marked fresh.
+    category: 'frozen',
+    replaces: ['meat_fish'],
+    markers: 'בציפוי, קריספי, פירורי, עוף טוב, דלידג, פלדג, גרם, גר, ג, % דג, breaded',
+    subjects: `
+      שניצל, שניצלים, המבורגר, קבב, אמנון, מושט, נסיכת, בקלה, מרלוזה, סול, לברק, schnitzel,
+      chicken, fish`,
+    exceptions: 'טרי, טרייה, טריים, מעושן, fresh',
+  },
+  {
+    // Chilled dough and filled pasta stand with baking supplies and pasta.
+    category: 'dry_goods',
+    replaces: ['frozen'],
+    markers: 'מצונן, מצוננת, שמרית, יכין',
+    subjects: 'בצק, רביולי, טורטליני, אפונה',
+  },
+  {
+    // The makers of chilled salads sell tahini ready to eat.
+    category: 'dairy_eggs',
+    replaces: ['dry_goods'],
+    markers: 'אחלה, צבר, בלדי, בלאדי, מוכנה, סלטי, שמיר, sabra, achla',
+    subjects: 'טחינה, טחינת, tahini',
+    exceptions: 'גולמית, raw',
+  },
+  {
+    // Fruit preserves sold under the noun for a pudding.
+    category: 'dry_goods',
+    replaces: ['dairy_eggs'],
+    markers: 'דלפור, סנדלפור',
   },
   {
     category: 'cleaning',
-    replaces: ['other', 'drinks', 'dry_goods'],
+    replaces: ['other', 'drinks', 'dry_goods', 'bakery'],
     markers: 'חד פעמי, חד פעמית, חד פעמיים, חד פעמיות, חד"פ, disposable',
     exceptions: 'מנגל, מצית, סיגריה, grill, camera',
   },
@@ -76,17 +132,24 @@ export const OVERRIDE_RULES = [
   {
     // Canned or pickled.
     category: 'dry_goods',
-    replaces: [...FRESH_CATEGORIES, 'dairy_eggs'],
+    replaces: [...FRESH_CATEGORIES, 'dairy_eggs', 'frozen'],
     markers: `
       שימורים, שימורי, בשימורים, משומר, משומרת, משומרים, משומרות, בפחית, פחית, canned, tinned, can,
       cans, tin, tins`,
+  },
+  {
+    // קופסה is a can only for what is commonly canned; for strawberries it is a punnet.
+    category: 'dry_goods',
+    replaces: ['produce', 'frozen'],
+    markers: 'קופסה, קופסא, קופסת, קופסאות, בקופסה, בקופסא, בקופסת',
+    subjects: 'תירס, פטריות, אפונה, שעועית, אננס, אפרסקים',
   },
   {
     category: 'dry_goods',
     replaces: ['produce'],
     markers: `
       חמוץ, חמוצים, חמוצות, כבוש, כבושה, כבושים, כבושות, מוחמץ, מוחמצים, בחומץ, חומץ, במלח, מלח,
-      בסירופ, בשמן, בצנצנת, קופסת, pickled, jarred, in syrup, in brine`,
+      בסירופ, בשמן, בצנצנת, יכין, וילי, ויליפוד, פריניר, טונה, וטונה, pickled, jarred, in syrup, in brine`,
     exceptions: 'תפוח, תפוחים',
   },
 ];

@@ -1,11 +1,14 @@
 export const BABY = {
   category: 'baby',
   heads: `
-    bib, breast pads, breast pump, changing mat, changing pads, diapers, dummy, formula, nappies,
-    nipples, nursing pads, pacifier, pull ups, rash cream, sippy cup, soother, teats, teether,
-    training pants`,
+    aptamil, bib, binky, bottle brush, bottle nipples, breast milk bags, breast pads,
+    breast pump, breastmilk, burp cloths, changing mat, changing pads, chitulim, diaper, diapers,
+    dummy, enfamil, feeding bottle, follow on milk, food pouches, formula, fruit pouches,
+    gripe water, magvonim, motzetz, muslins, nappies, nappy, nipple cream, nipples, nursing pads,
+    onesie, paci, pacifier, pull ups, pullups, puree pouches, rash cream, sippy cup, soother,
+    swim pants, teats, teether, teething, teething gel, teething ring, titulim, training pants`,
   generics: 'baby, wipes',
-  brands: 'avent, desitin, johnsons, mam, mustela, sudocrem',
+  brands: 'avent, babynatural, desitin, johnsons, mam, mustela, sudocrem',
   compounds: {
     baby: `
       bath, biscuits, bottle, cereal, cookies, cream, food, milk, oil, porridge, powder, puree,

@@ -1,17 +1,23 @@
 export const FROZEN = {
   category: 'frozen',
   heads: `
-    artik, blintzes, boreka, borekas, bourekas, burekas, chicken fingers, chicken tenders,
-    dim sum, dough, dumplings, edamame, egg rolls, falafel, filo, filo pastry, fish fingers,
-    fish sticks, fishcakes, fries, gelato, glida, gyoza, hash browns, ice, ice cream,
-    ice cream bars, ice cream sandwich, ice cubes, ice lolly, ice pop, icecream, jachnun, kibbeh,
-    kubbeh, latkes, malawach, malawah, mozzarella sticks, nuggets, onion rings, oven chips,
-    phyllo, pie crust, pierogi, pizza, popsicle, potato wedges, puff pastry, ravioli,
-    shortcrust pastry, sorbet, spring rolls, tater tots, tortellini, waffles`,
+    artik, blintzes, boreka, borekas, bourekas, burekas, burekasim, chicken fingers,
+    chicken kiev, chicken tenders, choc ice, corn dogs, crab sticks, crushed ice, curly fries,
+    dim sum, dough, dumplings, edamame, egg rolls, eggo, empanadas, falafel, filo, filo pastry,
+    fish balls, fish cakes, fish fingers, fish sticks, fishcakes, freezies, fries, froyo,
+    garlic cubes, gelato, glida, gyoza, hash browns, hashbrowns, ice, ice blocks, ice cream,
+    ice cream bars, ice cream cake, ice cream sandwich, ice cream sandwiches, ice creams,
+    ice cubes, ice lolly, ice pop, icecream, jachnoon, jachnun, jahnun, kartiv, kibbeh, knishes,
+    kreplach, kuba, kubba, kubbeh, kube, latkes, malawach, malawah, melawach, mixed veg,
+    mixed vegetables, mochi, moroccan cigars, mozzarella sticks, nuggets, onion rings,
+    oven chips, pastry dough, pastry sheets, petit pois, phyllo, pie crust, pie shell, pierogi,
+    pizza, pizza base, pizza crust, popsicle, potato waffles, potato wedges, potstickers,
+    puff pastry, ravioli, ready meal, sambusak, samosas, sherbet, shortcrust pastry, sorbet,
+    spring rolls, surimi, tater tots, tortellini, tv dinner, waffles, wedges, wontons`,
   foods: 'peas',
   brands: `
     ben and jerrys, ben jerrys, beyond, cornetto, dorot, haagen dazs, magnum, quorn, tivall,
-    tivol`,
+    tivol, wonders`,
   compounds: {
     'veggie, vegan, vegetarian, corn, soy, plant based, beyond':
       'burger, meat, patties, sausages, schnitzel',

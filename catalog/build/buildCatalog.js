@@ -29,11 +29,15 @@ function findFailedChainIds({ failedDownloadIds, files, omissions, builtChainIds
     ...files.filter(({ status }) => status === 'refused'),
     ...omissions.filter(({ reason }) => ['unlisted', 'noFullPriceFile'].includes(reason)),
   ].map(({ chainId }) => chainId);
-  const hasFailed = (id) =>
-    failedDownloadIds.includes(id) || (faultyChainIds.includes(id) && !builtChainIds.includes(id));
-  return CHAINS.filter(
-    ({ id, parentFeed }) => hasFailed(id) || hasFailed(parentFeed?.chainId ?? id),
-  ).map(({ id }) => id);
+  return CHAINS.filter(({ id, parentFeed }) => {
+    const isListedIn = (ids) => ids.includes(id) || ids.includes(parentFeed?.chainId ?? id);
+    return (
+      isListedIn(failedDownloadIds) ||
+      (isListedIn(faultyChainIds) &&
+        !builtChainIds.includes(id) &&
+        !builtChainIds.includes(parentFeed?.chainId))
+    );
+  }).map(({ id }) => id);
 }
 
 async function assembleCatalog(options, pool) {

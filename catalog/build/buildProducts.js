@@ -32,16 +32,14 @@ export async function buildProducts(plans, pool) {
     const { barcode, isWeighted: isProductWeighted } = productsByBarcode.get(group.barcode);
     const { minPrice, maxPrice } = computePriceRange(group);
     for (const { chainId, code, isWeighted, conflictingNames } of group.items) {
-      mappingsByChain
-        .get(chainId)
-        .set(code, {
-          barcode,
-          isProductWeighted,
-          isWeighted,
-          conflictingNames,
-          minPrice,
-          maxPrice,
-        });
+      mappingsByChain.get(chainId).set(code, {
+        barcode,
+        isProductWeighted,
+        isWeighted,
+        conflictingNames,
+        minPrice,
+        maxPrice,
+      });
     }
   }
   return { products, mappingsByChain };

@@ -44,7 +44,7 @@ const FIELD_SPELLINGS = {
   remarks: ['remark', 'remarks', 'additionalrestrictions'],
   isActive: ['additionalisactive'],
   isCoupon: ['additionaliscoupon', 'additionalscoupon'],
-  isBasketDiscount: ['additionalistotal', 'additionalstotals'],
+
   giftCount: ['additionalgiftcount', 'additionalsgiftcount'],
   minimumPurchase: ['minpurchaseamnt', 'minpurchaseamount', 'minamount'],
   minimumBasket: ['additionalminbasketamount', 'additionalsminbasketamount'],
@@ -58,6 +58,7 @@ const FIELD_SPELLINGS = {
   isGift: ['isgiftitem'],
   giftPrice: ['giftitemprice'],
 
+  subChainName: ['subchainname'],
   storeType: ['storetype'],
   storeName: ['storename'],
   address: ['address'],
@@ -67,6 +68,20 @@ const FIELD_SPELLINGS = {
 export const FIELDS_BY_ELEMENT_NAME = new Map(
   Object.entries(FIELD_SPELLINGS).flatMap(([field, names]) => names.map((name) => [name, field])),
 );
+
+/** Elements that every row or item repeats and the importer does not read. */
+export const UNUSED_ELEMENT_NAMES = [
+  'ItemType',
+  'ItemId',
+  'ItemStatus',
+  'LastSaleDateTime',
+  'ManufactureCountry',
+  'UnitOfMeasure',
+  'UnitOfMeasurePrice',
+  'QtyInPackage',
+  'AllowDiscount',
+  'DiscountedPricePerMida',
+];
 
 /** Fields that can occur several times in a row. Their values are joined by line feeds. */
 export const REPEATED_FIELDS = ['clubIds', 'remarks'];

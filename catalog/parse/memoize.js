@@ -10,7 +10,7 @@ export function memoize(computeValue) {
         valuesByKey.clear();
       }
       // A substring keeps its whole source document alive in V8, so the key is copied.
-      const ownedKey = structuredClone(key);
+      const ownedKey = typeof key === 'string' ? Buffer.from(key).toString() : key;
       value = computeValue(ownedKey);
       valuesByKey.set(ownedKey, value);
     }

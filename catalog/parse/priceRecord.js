@@ -1,9 +1,14 @@
 import { parseAmount, parseFlag } from './fields.js';
-import { formatIsoTime, parseIsraelTime } from './israelTime.js';
+import { parseIsraelTime } from './israelTime.js';
 import { memoize } from './memoize.js';
 import { normalizeUnitSize, parseUnit } from './units.js';
 
-const parseUpdateTime = memoize((text = '') => formatIsoTime(parseIsraelTime(text)));
+const parseUpdateTime = memoize((text = '') => parseIsraelTime(text));
+
+const getSizeParser = memoize((unitText) => {
+  const unit = parseUnit(unitText);
+  return memoize((quantityText) => normalizeUnitSize(Number(quantityText), unit));
+});
 
 function findRejectionReason(row, price) {
   if (row.itemCode === undefined) {
@@ -18,7 +23,10 @@ function findRejectionReason(row, price) {
   return price === 0 ? 'zero price' : null;
 }
 
-/** Converts a price row to a record, or to `{ itemCode, reason }`. `price` is in agorot. */
+/**
+ * Converts a price row to a record, or to `{ itemCode, reason }`. `price` is in agorot and
+ * `updateTime` in epoch milliseconds.
+ */
 export function createPriceRecord(row) {
   const price = parseAmount(row.itemPrice);
   const reason = findRejectionReason(row, price);
@@ -33,8 +41,8 @@ export function createPriceRecord(row) {
     description: row.itemDescription ?? '',
     manufacturer: row.manufacturer ?? '',
     // A weighted item's price is per kilogram, whatever its unit fields say.
-    unitSize: isWeighted ? null : normalizeUnitSize(Number(row.quantity), parseUnit(row.unit)),
+    unitSize: isWeighted ? null : getSizeParser(row.unit)(row.quantity),
     isWeighted,
-    updatedAt: parseUpdateTime(row.updateTime),
+    updateTime: parseUpdateTime(row.updateTime),
   };
 }

@@ -26,30 +26,47 @@ function detectLayout(row) {
   return row.items?.[0].rewardType === undefined ? 'flat' : 'itemized';
 }
 
-/** Collects the item codes of `items` into one set for each distinct combination of terms. */
-function createItemSets(items, getTermFields) {
-  const itemSetsByKey = new Map();
+function hasEqualTerms(first, second) {
+  return (
+    first.rewardType === second.rewardType &&
+    first.minQuantity === second.minQuantity &&
+    first.maxQuantity === second.maxQuantity &&
+    first.discountRate === second.discountRate &&
+    first.discountedPrice === second.discountedPrice &&
+    first.isWeighted === second.isWeighted &&
+    first.isGift === second.isGift &&
+    first.giftPrice === second.giftPrice
+  );
+}
+
+function createItemSet(fields, item) {
+  return {
+    rewardType: parseNumber(fields.rewardType),
+    minQuantity: parseNumber(fields.minQuantity) || null,
+    maxQuantity: parseNumber(fields.maxQuantity) || null,
+    discountType: parseNumber(fields.discountType),
+    discountRate: parseNumber(fields.discountRate) || null,
+    discountedPrice: parseAmount(fields.discountedPrice) || null,
+    giftCount: parseNumber(fields.giftCount) || null,
+    isWeighted: parseFlag(fields.isWeighted),
+    isGift: parseFlag(item.isGift),
+    giftPrice: parseAmount(item.giftPrice) || null,
+    itemCodes: [],
+  };
+}
+
+/** Collects each run of `items` with equal terms into a set. `sharedFields` are a flat row's terms. */
+function createItemSets(items, sharedFields = null) {
+  const itemSets = [];
+  let firstItem = null;
   for (const item of items.filter(({ itemCode }) => itemCode !== undefined)) {
-    const fields = getTermFields(item);
-    const key = `${fields.rewardType} ${fields.minQuantity} ${fields.maxQuantity} ${fields.discountRate} ${fields.discountedPrice} ${fields.isWeighted} ${item.isGift} ${item.giftPrice}`;
-    if (!itemSetsByKey.has(key)) {
-      itemSetsByKey.set(key, {
-        rewardType: parseNumber(fields.rewardType),
-        minQuantity: parseNumber(fields.minQuantity) || null,
-        maxQuantity: parseNumber(fields.maxQuantity) || null,
-        discountType: parseNumber(fields.discountType),
-        discountRate: parseNumber(fields.discountRate) || null,
-        discountedPrice: parseAmount(fields.discountedPrice) || null,
-        giftCount: parseNumber(fields.giftCount) || null,
-        isWeighted: parseFlag(fields.isWeighted),
-        isGift: parseFlag(item.isGift),
-        giftPrice: parseAmount(item.giftPrice) || null,
-        itemCodes: [],
-      });
+    if (firstItem === null || !hasEqualTerms(firstItem, item)) {
+      firstItem = item;
+      itemSets.push(createItemSet(sharedFields ?? item, item));
     }
-    itemSetsByKey.get(key).itemCodes.push(item.itemCode);
+    itemSets.at(-1).itemCodes.push(item.itemCode);
   }
-  return [...itemSetsByKey.values()];
+  return itemSets;
 }
 
 function createGroup(sources, itemSets) {
@@ -60,29 +77,14 @@ function createGroup(sources, itemSets) {
 
 function createGroups(row, layout) {
   if (layout === 'grouped') {
-    return row.groups.map((group) =>
-      createGroup(
-        [row, group],
-        createItemSets(group.items ?? [], (item) => item),
-      ),
-    );
+    return row.groups.map((group) => createGroup([row, group], createItemSets(group.items ?? [])));
   }
   if (layout === 'itemized') {
-    return [
-      createGroup(
-        [row, ...row.items],
-        createItemSets(row.items, (item) => item),
-      ),
-    ];
+    return [createGroup([row, ...row.items], createItemSets(row.items))];
   }
   const giftItems = (row.giftItems ?? []).map((item) => ({ ...item, isGift: '1' }));
   const items = layout === 'line' ? [row] : [...(row.items ?? []), ...giftItems];
-  return [
-    createGroup(
-      [row],
-      createItemSets(items, () => row),
-    ),
-  ];
+  return [createGroup([row], createItemSets(items, row))];
 }
 
 /**
@@ -109,11 +111,10 @@ export function createPromotionRecord(row) {
     layout,
     startsAt,
     endsAt,
-    updatedAt: parseStart(joinDateAndHour(row.updateTime)),
+    updateTime: parseIsraelTime(row.updateTime ?? ''),
     isActive: row.isActive === undefined || parseFlag(row.isActive),
     isClubOnly: (row.clubIds ?? '0').split('\n').some((id) => !PUBLIC_CLUB_PATTERN.test(id)),
     isCoupon: parseFlag(row.isCoupon),
-    isBasketDiscount: parseFlag(row.isBasketDiscount),
     hasSchedule: row.days !== undefined && row.days.split(',').length < DAYS_PER_WEEK,
     redemptionLimit: parseNumber(row.redemptionLimit) || null,
     groups: createGroups(row, layout),

@@ -4,10 +4,16 @@ import {
   LISTS_BY_ELEMENT_NAME,
   REPEATED_FIELDS,
   ROW_CONTAINERS,
+  UNUSED_ELEMENT_NAMES,
 } from './dialects.js';
 import { FeedError } from './feedError.js';
 
 const HTML_PATTERN = /^\s*(<\?xml[^>]*>\s*)?<(!doctype html|html|head|body)\b/i;
+
+const UNUSED_ELEMENT_PATTERN = new RegExp(
+  `<(${UNUSED_ELEMENT_NAMES.join('|')})>[^<&\\n]*</\\1>`,
+  'g',
+);
 
 function describeElement(tagName) {
   const name = tagName.toLowerCase();
@@ -19,6 +25,24 @@ function describeElement(tagName) {
     isRepeated: REPEATED_FIELDS.includes(field),
     container: ROW_CONTAINERS.get(name) ?? null,
     listProperty: LISTS_BY_ELEMENT_NAME.get(name) ?? null,
+    successor: null,
+  };
+}
+
+/** Returns a function from each opening tag's name, in document order, to its description. */
+function createElementLookup() {
+  const elementsByTagName = new Map();
+  let previous = describeElement('');
+  return (tagName) => {
+    // Rows repeat one order of tags, and comparing with the expected name is cheaper than hashing.
+    if (previous.successor?.tagName !== tagName) {
+      if (!elementsByTagName.has(tagName)) {
+        elementsByTagName.set(tagName, describeElement(tagName));
+      }
+      previous.successor = elementsByTagName.get(tagName);
+    }
+    previous = previous.successor;
+    return previous;
   };
 }
 
@@ -41,7 +65,7 @@ export function readRows(xml, onRow) {
   if (HTML_PATTERN.test(xml.slice(0, 1000))) {
     throw new FeedError('an HTML page, not a feed');
   }
-  const elementsByTagName = new Map();
+  const lookUpElement = createElementLookup();
   const header = {};
   // `scopes[i]` receives the fields that are children of `openElements[i]`.
   const openElements = [describeElement('')];
@@ -76,25 +100,23 @@ export function readRows(xml, onRow) {
   }
 
   function appendText(chunk) {
-    if (currentField !== null) {
-      text += chunk;
-    }
+    text += chunk;
   }
 
   const parser = new SaxesParser();
   parser.on('text', appendText);
   parser.on('cdata', appendText);
   parser.on('opentag', ({ name }) => {
-    let element = elementsByTagName.get(name);
-    if (element === undefined) {
-      element = describeElement(name);
-      elementsByTagName.set(name, element);
-    }
+    const element = lookUpElement(name);
     const parentIndex = openElements.length - 1;
     scopes.push(openScope(element, openElements[parentIndex], scopes[parentIndex]));
     openElements.push(element);
     currentField = element.field;
-    text = '';
+    // Without a handler, saxes does not copy the indentation and the fields that are not read.
+    if (currentField !== null) {
+      text = '';
+      parser.on('text', appendText);
+    }
   });
   parser.on('closetag', () => {
     const element = openElements.pop();
@@ -107,6 +129,7 @@ export function readRows(xml, onRow) {
         setField(scope, element, value);
       }
       currentField = null;
+      parser.off('text');
     }
     if (openElements.length === rowDepth) {
       rowDepth = 0;
@@ -116,6 +139,7 @@ export function readRows(xml, onRow) {
   parser.on('error', (error) => {
     throw new FeedError(`malformed XML at ${error.message}`);
   });
-  parser.write(xml.trimStart()).close();
+  // These are nearly half of a price file, and a regular expression skips them faster than saxes.
+  parser.write(xml.trimStart().replace(UNUSED_ELEMENT_PATTERN, '')).close();
   return { header, containerType, unknownPath };
 }

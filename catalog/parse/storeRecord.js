@@ -9,6 +9,7 @@ export function createStoreRecord(row, header) {
   return {
     storeNumber,
     subChainNumber: parseNumber(row.subChainNumber ?? header.subChainNumber),
+    subChainName: row.subChainName ?? header.subChainName ?? '',
     storeType: parseNumber(row.storeType),
     name: row.storeName ?? '',
     address: row.address ?? '',

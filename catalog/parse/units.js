@@ -1,6 +1,5 @@
 import { normalizeText } from '../../core/text.js';
 import { createUnitSize } from '../../core/unitSize.js';
-import { memoize } from './memoize.js';
 
 const UNIT_SPELLINGS = {
   g: ['גרם', 'גרמים', 'גר', 'ג', 'g', 'gr'],
@@ -19,28 +18,26 @@ const UNITS_BY_SPELLING = new Map(
 
 /** Amounts outside these ranges are data entry errors, such as 1 gram or 500 litres. */
 const PLAUSIBLE_AMOUNTS = {
-  g: [2, 30_000],
-  kg: [0.002, 30],
-  ml: [2, 30_000],
-  l: [0.002, 30],
-  unit: [2, 2000],
-  m: [2, 1000],
+  g: { min: 2, max: 30_000 },
+  kg: { min: 0.002, max: 30 },
+  ml: { min: 2, max: 30_000 },
+  l: { min: 0.002, max: 30 },
+  unit: { min: 2, max: 2000 },
+  m: { min: 2, max: 1000 },
 };
 
 const LARGER_UNITS = { g: 'kg', ml: 'l' };
 const SMALLER_UNITS = { kg: 'g', l: 'ml' };
 
 /** Returns the unit that `spelling` names, or null. */
-export const parseUnit = memoize(
-  (spelling = '') => UNITS_BY_SPELLING.get(normalizeText(spelling)) ?? null,
-);
+export function parseUnit(spelling = '') {
+  return UNITS_BY_SPELLING.get(normalizeText(spelling)) ?? null;
+}
 
 /** Returns one spelling for equal sizes (1500 g is "1.5 kg"), or null for an implausible size. */
 export function normalizeUnitSize(amount, unit) {
-  if (unit === null || !(amount >= PLAUSIBLE_AMOUNTS[unit][0])) {
-    return null;
-  }
-  if (amount > PLAUSIBLE_AMOUNTS[unit][1]) {
+  const range = PLAUSIBLE_AMOUNTS[unit];
+  if (range === undefined || !(amount >= range.min && amount <= range.max)) {
     return null;
   }
   if (amount >= 1000 && unit in LARGER_UNITS) {

@@ -4,10 +4,13 @@ import { groupBy } from '../collections.js';
 import { cleanAddress, cleanBranchName, isPhysicalStore } from './storeText.js';
 
 /** Returns the chain that a store belongs to: the feed's own, or one published inside it. */
-function findStoreChain(feedChainId, subChainNumber) {
+function findStoreChain(feedChainId, { subChainNumber, subChainName = '' }) {
   const subChain = CHAINS.find(
-    ({ parentFeed }) =>
-      parentFeed?.chainId === feedChainId && parentFeed.subChainNumber === subChainNumber,
+    ({ name, parentFeed }) =>
+      parentFeed?.chainId === feedChainId &&
+      parentFeed.subChainNumber === subChainNumber &&
+      // Subchain numbers are reused: in old files, Be's belongs to a supermarket format.
+      (subChainName.toLowerCase().includes(name.toLowerCase()) || !/[א-ת]/.test(subChainName)),
   );
   return subChain ?? CHAINS.find(({ id }) => id === feedChainId);
 }
@@ -63,7 +66,7 @@ export function createStoreDirectory({ storeFiles, overrides, geocoder }) {
       const [listing] = (listingsByStore.get(`${feedChainId}-${storeNumber}`) ?? []).toSorted(
         (first, second) => Math.abs(first.time - time) - Math.abs(second.time - time),
       );
-      const chain = findStoreChain(feedChainId, listing?.subChainNumber ?? subChainNumber);
+      const chain = findStoreChain(feedChainId, listing ?? { subChainNumber });
       const identity = { id: `${chain.id}-${storeNumber}`, chainId: chain.id };
       const override = overrides[identity.id];
       if (override?.isExcluded) {

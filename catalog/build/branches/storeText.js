@@ -5,7 +5,7 @@ const ONLINE_STORE_TYPE = 2;
 const NON_PHYSICAL_NAME_PATTERN =
   /או?ן[ -]?ליין|אונליין|online|אינטרנט|ליקוט|(^|\s)וולט(\s|$)|wolt|פיק[ -]?אפ|משלוחים|מרלו"?ג|לא פעיל/i;
 
-const PLACEHOLDER_PATTERN = /^(unknown|לא ידוע|null|none|[\W0]*)$/i;
+const PLACEHOLDER_PATTERN = /^(unknown|לא ידוע|null|none|\P{L}*)$/iu;
 const URL_PATTERN = /\|?\s*(https?\b\S*|www\.\S*)\s*\|?/gi;
 
 /** What a chain adds to its branch names, besides its own name. */
@@ -27,10 +27,13 @@ function trimPunctuation(text) {
   return cleanText(text).replace(/^[\s,./*-]+|[\s,./*-]+$/g, '');
 }
 
-/** Returns a store's address without URLs, placeholders and the house number 0. */
+/** Returns a store's address, house number last, without URLs and placeholders. */
 export function cleanAddress(address) {
-  const text = trimPunctuation(address.replace(URL_PATTERN, ' ').replace(/\s0+\s*$/, ''));
-  return /[א-ת]/.test(text) || !PLACEHOLDER_PATTERN.test(text) ? text.replace('לא ידוע', '') : '';
+  const text = trimPunctuation(address.replace(URL_PATTERN, ' ').replace(/\s0+\s*$/, '')).replace(
+    /^(\d+) (\D+)$/,
+    '$2 $1',
+  );
+  return PLACEHOLDER_PATTERN.test(text) ? '' : text;
 }
 
 /** Returns a store's name without the chain's name, the store number and internal marks. */

@@ -7,10 +7,10 @@ export function choosePriceRecord(first, second) {
   if (first === undefined) {
     return second;
   }
-  if (first.updatedAt === second.updatedAt) {
+  if (first.updateTime === second.updateTime) {
     return second.price > first.price ? second : first;
   }
-  return (second.updatedAt ?? '') > (first.updatedAt ?? '') ? second : first;
+  return second.updateTime > first.updateTime ? second : first;
 }
 
 /**
@@ -36,7 +36,7 @@ export async function mergePriceFiles(files) {
 
 /** Joins the rows of the dialects that repeat a promotion once per item. */
 function joinLineRecords(records) {
-  const recordsByTerms = groupBy(records, ({ groups, updatedAt, ...terms }) =>
+  const recordsByTerms = groupBy(records, ({ groups, updateTime, ...terms }) =>
     JSON.stringify([terms, groups[0].minimumBasket]),
   );
   return [...recordsByTerms.values()].map((rows) => ({

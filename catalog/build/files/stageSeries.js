@@ -15,8 +15,7 @@ function findChain(feedId, path) {
 }
 
 function findLatestUpdateTime(records) {
-  const latest = records.reduce((max, { updatedAt }) => (updatedAt > max ? updatedAt : max), '');
-  return latest === '' ? null : Date.parse(latest);
+  return records.reduce((max, { updateTime }) => (updateTime > max ? updateTime : max), null);
 }
 
 async function stageFile({ path, parsedName, time: nameTime }, { stagingDirectory, cutoffTime }) {

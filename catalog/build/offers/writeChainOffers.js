@@ -28,7 +28,7 @@ function selectRows(recordsByCode, mappingsByCode, droppedCounts) {
         barcode,
         code,
         price: record.price,
-        updatedAt: record.updatedAt,
+        updateTime: record.updateTime,
         isWeighted: isProductWeighted,
       };
       rowsByBarcode.set(barcode, choosePriceRecord(rowsByBarcode.get(barcode), row));

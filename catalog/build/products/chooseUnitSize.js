@@ -12,10 +12,31 @@ const MULTIPLIED_SIZE_PATTERN = new RegExp(
 const MULTIPACK_PATTERN =
   /מארז|מאגדת|זוג|צמד|(שליש|רביע|חמיש|שי?ש|שמינ|עשיר)י+[הת]|[*×]|\d ?x|x ?\d|\d ?\+ ?\d/i;
 
+/** What a quantity of 1 with a default unit looks like. */
+const DEFAULT_SIZES = ['1 kg', '1 l'];
+
 function findNameSizes(name) {
   return [...name.matchAll(SIZE_PATTERN)]
     .map(([, amount, unit]) => normalizeUnitSize(Number(amount), parseUnit(unit)))
     .filter(Boolean);
+}
+
+/** Some chains publish grams or millilitres as "units", so a count is taken from names only. */
+function getFieldSizes(items) {
+  return items.map(({ unitSize }) => unitSize).filter((size) => size?.endsWith('unit') === false);
+}
+
+/** "6*330 ml" can also describe the wholesale case, so a chain must publish the same total. */
+function findConfirmedTotal(name, items) {
+  const [, count, amount, unit] = MULTIPLIED_SIZE_PATTERN.exec(name) ?? [];
+  const total = normalizeUnitSize(Number((count * amount).toFixed(3)), parseUnit(unit));
+  return getFieldSizes(items).includes(total) ? total : null;
+}
+
+function findMajoritySize(sizes) {
+  const votes = findMaxBy(groupBy(sizes, (size) => size).values(), (group) => group.length) ?? [];
+  const isDefaultValue = votes.length === 1 && DEFAULT_SIZES.includes(votes[0]);
+  return votes.length * 2 > sizes.length && !isDefaultValue ? votes[0] : null;
 }
 
 /**
@@ -23,24 +44,14 @@ function findNameSizes(name) {
  * The size in the chosen `name` comes first, then the one that most chains give.
  */
 export function chooseUnitSize(name, items) {
-  const multiplied = MULTIPLIED_SIZE_PATTERN.exec(name);
-  if (multiplied !== null) {
-    const [, count, amount, unit] = multiplied;
-    return normalizeUnitSize(Number((count * amount).toFixed(3)), parseUnit(unit));
-  }
-  const nameSizes = new Set(findNameSizes(name));
   const allNames = items.flatMap(({ names }) => names.map(({ text }) => text));
-  if (nameSizes.size > 1 || allNames.some((text) => MULTIPACK_PATTERN.test(text))) {
-    return null;
+  const multipackCount = allNames.filter((text) => MULTIPACK_PATTERN.test(text)).length;
+  if (MULTIPACK_PATTERN.test(name) || multipackCount * 3 >= allNames.length) {
+    return findConfirmedTotal(name, items);
   }
-  if (nameSizes.size === 1) {
-    return [...nameSizes][0];
+  const nameSizes = [...new Set(findNameSizes(name))];
+  if (nameSizes.length > 0) {
+    return nameSizes.length === 1 ? nameSizes[0] : null;
   }
-  // Some chains publish grams or millilitres as "units", so a count is taken from names only.
-  const fieldSizes = items
-    .map(({ unitSize }) => unitSize)
-    .filter((size) => size?.endsWith('unit') === false);
-  const sizes = [...fieldSizes, ...allNames.flatMap(findNameSizes)];
-  const votes = findMaxBy(groupBy(sizes, (size) => size).values(), (group) => group.length);
-  return votes?.length * 2 > sizes.length ? votes[0] : null;
+  return findMajoritySize([...getFieldSizes(items), ...allNames.flatMap(findNameSizes)]);
 }

@@ -1,9 +1,16 @@
 import { classifyItem } from '../../../core/classifier/classifyItem.js';
+import { parseUnitSize } from '../../../core/unitSize.js';
 import { isMostlyWeighted } from './assignBarcodes.js';
 import { chooseBrand } from './chooseBrand.js';
 import { chooseName } from './chooseName.js';
 import { chooseUnitSize } from './chooseUnitSize.js';
 import { getProduceName } from './produce.js';
+
+/** Removes a final number that repeats the size without its unit. */
+function removeBareAmount(name, unitSize) {
+  const suffix = ` ${parseUnitSize(unitSize)?.amount}`;
+  return /\d\d$/.test(suffix) && name.endsWith(suffix) ? name.slice(0, -suffix.length) : name;
+}
 
 function createProduct({ barcode, produceId, items }) {
   if (produceId !== null) {
@@ -22,12 +29,13 @@ function createProduct({ barcode, produceId, items }) {
     return null;
   }
   const isWeighted = isMostlyWeighted(items);
+  const unitSize = isWeighted ? null : chooseUnitSize(name, items);
   const { category, isConfident } = classifyItem(name);
   return {
     barcode,
-    name,
+    name: removeBareAmount(name, unitSize),
     brand: chooseBrand(items),
-    unitSize: isWeighted ? null : chooseUnitSize(name, items),
+    unitSize,
     defaultCategory: isConfident ? category : null,
     isWeighted,
   };

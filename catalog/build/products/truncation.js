@@ -3,21 +3,22 @@ import { cleanName } from './cleanName.js';
 
 const MIN_CUT_LENGTH = 20;
 const MIN_CUT_COUNT = 20;
-const MIN_CUT_SHARE = 0.03;
+
 const MIN_WORD_LENGTH = 3;
 const DANGLING_WORDS_PATTERN = /( (עם|ללא|של|על|בטעם|בטעמי|בניחוח|בתוספת|במילוי|בציפוי|[-+&]))+$/;
 /** A number at the cut may have lost digits or its unit, unless it labels a size or stage. */
 const DANGLING_NUMBER_PATTERN = /(?<!שלב|מידה|מספר|מס'?) [\d.*]+$/;
 
-/** A field's width shows as many names of one length and few of the next. */
+/** A field's width shows as a peak at one length, with few names just above it. */
 function findCutLengths(rawNames) {
   const counts = {};
   rawNames.forEach((name) => incrementCount(counts, name.length));
-  const minCount = Math.max(MIN_CUT_COUNT, rawNames.length * MIN_CUT_SHARE);
+
   return Object.keys(counts)
     .map(Number)
-    .filter((length) => length >= MIN_CUT_LENGTH && counts[length] >= minCount)
-    .filter((length) => counts[length] > 3 * (counts[length + 1] ?? 0));
+    .filter((length) => length >= MIN_CUT_LENGTH && counts[length] >= MIN_CUT_COUNT)
+    .filter((length) => counts[length] > 3 * (counts[length + 1] ?? 0))
+    .filter((length) => counts[length] > 1.5 * (counts[length - 2] ?? 0));
 }
 
 /**

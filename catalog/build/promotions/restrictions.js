@@ -1,7 +1,7 @@
 import { MAX_QUANTITY } from '../../../core/limits.js';
 
-/** Some chains put 0.01 or 1.00 in the minimum purchase field to mean none. */
-const MAX_NOMINAL_BASKET = 500;
+/** Smaller amounts are not baskets: 0.01 and 1.00 mean none, and "over 7" is a cut "over 75". */
+const MAX_NOMINAL_BASKET = 900;
 const PAYMENT_METHOD_REMARK = 'אמצעי תשלום';
 
 /**
@@ -14,7 +14,7 @@ export function readCondition(record, description) {
     ...record.groups.map((group) => group.minimumBasket),
   );
   const minimumBasket = amount > MAX_NOMINAL_BASKET ? amount : null;
-  if (description.hasMinimumBasket && (minimumBasket ?? 0) < 2 * MAX_NOMINAL_BASKET) {
+  if (description.hasMinimumBasket && minimumBasket === null) {
     return null;
   }
   if (record.isCoupon || description.isCoupon) {
@@ -42,6 +42,8 @@ export function readMaxQuantity({ record, terms, description, reward }) {
     reward.maxQuantity,
     terms.maxQuantity && convertToUnits(terms.maxQuantity, record.layout === 'line'),
     record.redemptionLimit && convertToUnits(record.redemptionLimit, true),
+    // A limit of 600 with a MinQty of 0.01 is 6 kg.
+    record.redemptionLimit >= MAX_QUANTITY && record.redemptionLimit * terms.minQuantity,
     description.cap && convertToUnits(description.cap.quantity, description.cap.isRedemptionCount),
   ];
   const maxQuantity = Math.floor(Math.min(...caps.filter((cap) => cap > 0)));

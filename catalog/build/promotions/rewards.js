@@ -4,15 +4,18 @@ import { computePriceRatio } from '../collections.js';
 // Each reader takes `{ terms, item, layout, description }` and returns `{ bundlePrice }` with
 // optional `bundleQuantity`, `minQuantity` and `maxQuantity`, or null when it is not certain.
 
-/** "2 for 70" is sold at 69.90, and a 2 kg offer starts at 1.85 kg. */
+/** Descriptions round: "2 for 70" is sold at 69.90. */
 const MAX_STATED_PRICE_RATIO = 1.02;
 /** Up to this MinQty, a weighted promotion applies to any amount. */
 const MAX_NOMINAL_KILOGRAMS = 0.1;
 const GRAMS_PER_KILOGRAM = 1000;
+const FREE_UNITS_REWARD_TYPE = 7;
+const BOTTLE_DEPOSITS = [30, 120];
 
 function isAmountStated(description, amount) {
   return description.amounts.some(
-    (statedAmount) => computePriceRatio(statedAmount, amount) <= MAX_STATED_PRICE_RATIO,
+    (statedAmount) =>
+      amount > 0 && computePriceRatio(statedAmount, amount) <= MAX_STATED_PRICE_RATIO,
   );
 }
 
@@ -82,7 +85,12 @@ function readFixedPrice(context) {
     const isTotal = paidQuantity > 0 && bundlePrice >= scaleAgorot(item.price, paidQuantity);
     return isTotal ? { bundleQuantity, bundlePrice } : null;
   }
-  return agreesWithDescription(description, [terms.discountedPrice])
+  // A description can give the price before bottle deposits, which the field and shelf include.
+  const deposits = description.hasDeposit ? BOTTLE_DEPOSITS : [];
+  const netPrices = deposits.map((deposit) =>
+    subtractAgorot(bundlePrice, scaleAgorot(deposit, bundleQuantity)),
+  );
+  return agreesWithDescription(description, [terms.discountedPrice, ...netPrices])
     ? { bundleQuantity, bundlePrice }
     : null;
 }
@@ -128,6 +136,11 @@ function readLastUnitDiscount({ terms, item, layout, description }) {
   if (freeUnits !== null) {
     const isConsistent = freeUnits.quantity === bundleQuantity && (percent ?? 100) === 100;
     return isConsistent ? createBundle(bundleQuantity - freeUnits.freeQuantity) : null;
+  }
+  if (percent === null && terms.rewardType === FREE_UNITS_REWARD_TYPE && layout === 'flat') {
+    return terms.giftCount > 0 && !hasLastUnitDiscount
+      ? createBundle(bundleQuantity - terms.giftCount)
+      : null;
   }
   if (percent === null) {
     const isLastUnitPrice =

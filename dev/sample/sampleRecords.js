@@ -1,5 +1,6 @@
 import { computeCheckDigit } from '../../core/barcode.js';
 import { parseAgorot } from '../../core/money.js';
+import { parseUnitSize } from '../../core/unitSize.js';
 import { BRANCH_TABLE } from './branchTable.js';
 import { LOOSE_PRODUCE_TABLE, PRODUCT_TABLE } from './productTable.js';
 import { createRandom } from './random.js';
@@ -13,11 +14,17 @@ function createBarcode(name, brand) {
   return payload + computeCheckDigit(payload);
 }
 
+/** Chains put a package's count in its name, and the importer trusts no other source for it. */
+function appendCount(name, unitSize) {
+  const { amount, unit } = parseUnitSize(unitSize);
+  return unit === 'unit' && amount > 1 ? `${name}, ${amount} יח׳` : name;
+}
+
 function parseProductRow(row, category) {
   const [name, brand, unitSize, price] = row.replace(/^\*/, '').split('|');
   return {
     barcode: createBarcode(name, brand),
-    name,
+    name: appendCount(name, unitSize),
     brand,
     unitSize,
     isWeighted: false,

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { findMaxBy, groupBy } from '../../catalog/build/collections.js';
 import { CHAINS } from '../../catalog/chains.js';
 import {
   formatLocalTime,
@@ -55,10 +56,10 @@ export async function writeCatalogFeeds({ catalog, outputDirectory }) {
   const productsByBarcode = new Map(catalog.products.map((product) => [product.barcode, product]));
   const stores = catalog.branches.map(createStore);
 
-  for (const feedId of new Set(stores.map((store) => store.feedId))) {
-    const feedStores = stores.filter((store) => store.feedId === feedId);
+  for (const feedStores of groupBy(stores, ({ feedId }) => feedId).values()) {
     const xml = formatStoresXml(feedStores);
-    await writeFeedFile({ outputDirectory, store: feedStores[0], prefix: 'Stores', ids: [0], xml });
+    const store = findMaxBy(feedStores, ({ updatedAt }) => Date.parse(updatedAt));
+    await writeFeedFile({ outputDirectory, store, prefix: 'Stores', ids: [0], xml });
   }
 
   for (const store of stores) {

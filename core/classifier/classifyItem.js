@@ -1,14 +1,14 @@
 import { MAX_ITEM_NAME_LENGTH } from '../limits.js';
+import { isConfidentRanking } from './confidence.js';
 import { createWordCorrector } from './correctWords.js';
 import { LEXICON_SECTIONS } from './lexicon/index.js';
-import { hasRole, matchTerms } from './matchTerms.js';
+import { isUnknown, matchTerms } from './matchTerms.js';
 import { findOverride, listMarkerWords, parseOverrideRules } from './overrides.js';
 import { scoreCategories } from './scoreCategories.js';
 import { buildTermTrie } from './termTrie.js';
 import { isHebrew, splitWords } from './words.js';
 
-const MIN_CONFIDENT_MARGIN = 6;
-const MIN_AMBIGUOUS_MARGIN = 16;
+const MIN_PRODUCT_SCORE = 10;
 const MAX_SHORT_NAME_WORD_COUNT = 3;
 
 // Bounds the time spent on text that is mostly unknown words.
@@ -21,17 +21,14 @@ let correctWords;
 
 function classifyWords(words) {
   const matches = matchTerms(words, trie);
-  const [best, runnerUp] = scoreCategories(matches, !words.some(isHebrew));
-  const [category, score] = best ?? [null, 0];
+  const ranking = scoreCategories(matches, !words.some(isHebrew));
+  const [category, score] = ranking[0] ?? [null, 0];
   const override = findOverride(overrideRules, words, category);
-  const isAmbiguous = matches.some((match) => hasRole(match, 'ambiguous'));
-  const minMargin = isAmbiguous ? MIN_AMBIGUOUS_MARGIN : MIN_CONFIDENT_MARGIN;
   return {
     category: override ?? category ?? 'other',
-    isConfident: override !== null || score - (runnerUp?.[1] ?? 0) >= minMargin,
-    unknownIndexes: matches
-      .filter(({ senses }) => senses.length === 0)
-      .map(({ startIndex }) => startIndex),
+    isConfident: override !== null || isConfidentRanking(ranking, matches),
+    hasProductTerm: override !== null || score >= MIN_PRODUCT_SCORE,
+    unknownIndexes: matches.filter(isUnknown).map(({ startIndex }) => startIndex),
   };
 }
 
@@ -43,15 +40,15 @@ export function classifyItem(name) {
   trie ??= buildTermTrie(LEXICON_SECTIONS);
   overrideRules ??= parseOverrideRules();
   const words = splitWords(name.trim().slice(0, MAX_ITEM_NAME_LENGTH));
-  const { category, isConfident, unknownIndexes } = classifyWords(words);
+  const { category, isConfident, hasProductTerm, unknownIndexes } = classifyWords(words);
   // In a short name one typo can hide the head noun: "orange juce" is not an orange.
-  const shouldCorrect = !isConfident || words.length <= MAX_SHORT_NAME_WORD_COUNT;
+  const shouldCorrect = !hasProductTerm || words.length <= MAX_SHORT_NAME_WORD_COUNT;
   if (!shouldCorrect || unknownIndexes.length === 0) {
     return { category, isConfident };
   }
   correctWords ??= createWordCorrector(trie, listMarkerWords(overrideRules));
   const corrected = classifyWords(
-    correctWords(words, unknownIndexes.slice(0, MAX_CORRECTED_WORD_COUNT)),
+    correctWords(words, unknownIndexes.slice(0, MAX_CORRECTED_WORD_COUNT), hasProductTerm),
   );
   return {
     category: corrected.category,

@@ -16,6 +16,11 @@ const COSTS = {
   notProductNoun: 2.5,
   completesTerm: -4,
 };
+const MAX_CAUTIOUS_COST = 0;
+
+// Typed items are short; in a longer name an incomplete last word was cut by the chain.
+const MIN_TRUNCATED_NAME_WORD_COUNT = 3;
+
 const NOUN_ROLES = ['heads', 'foods', 'brands'];
 
 function indexByPhoneticKey(words) {
@@ -30,9 +35,20 @@ function indexByPhoneticKey(words) {
   return wordsByKey;
 }
 
+/** Returns `completeWord(start)`: the first of `words` that begins with `start`, or null. */
+function createWordCompleter(words) {
+  // Without a JIT, one native search of the joined words is far quicker than a loop over them.
+  const text = ` ${words.join(' ')} `;
+  return (start) => {
+    const index = text.indexOf(` ${start}`);
+    return index === -1 ? null : text.slice(index + 1, text.indexOf(' ', index + 1));
+  };
+}
+
 /**
- * Returns `correctWords(words, indexes)`, which replaces the misspelt, truncated or joined words at
- * `indexes` with words of `trie` or of `markerWords`. A word with no likely correction is kept.
+ * Returns `correctWords(words, indexes, isCautious)`, which replaces the misspelt, truncated or
+ * joined words at `indexes` with words of `trie` or of `markerWords`. A word with no likely
+ * correction is kept. `isCautious` allows only homophones and corrections that complete a term.
  */
 export function createWordCorrector(trie, markerWords) {
   const nouns = new Set(markerWords);
@@ -41,13 +57,15 @@ export function createWordCorrector(trie, markerWords) {
       nouns.add(word);
     }
   });
-  const nounList = [...nouns];
-  const nounsByPhoneticKey = indexByPhoneticKey(nounList);
-  const isKnown = (word) => trie.children.has(word) || nouns.has(word);
+  const nounsByPhoneticKey = indexByPhoneticKey([...nouns]);
+  const knownWords = new Set([...nouns, ...trie.children.keys()]);
+  const completeWord = createWordCompleter([...knownWords]);
+  const isKnown = (word) => knownWords.has(word);
   const isTermStart = (word, nextWord) => trie.children.get(word)?.children?.has(nextWord) === true;
 
   function listCandidates(word, previousWord, nextWord) {
     const candidates = [];
+    const expectedWords = trie.children.get(previousWord)?.children;
     const addCandidate = (text, cost) => {
       const completesTerm = isTermStart(previousWord, text) || isTermStart(text, nextWord);
       const nounCost = nouns.has(text) ? 0 : COSTS.notProductNoun;
@@ -58,7 +76,7 @@ export function createWordCorrector(trie, markerWords) {
       const formCost = form === word ? 0 : COSTS.otherInflection;
       const phoneticKey = encodePhonetically(form);
       for (const edit of listEdits(form)) {
-        if (!isKnown(edit) && !isTermStart(previousWord, edit)) {
+        if (!knownWords.has(edit) && !expectedWords?.has(edit)) {
           continue;
         }
         if (encodePhonetically(edit) === phoneticKey) {
@@ -68,7 +86,8 @@ export function createWordCorrector(trie, markerWords) {
         }
       }
     }
-    const completion = nextWord === undefined && nounList.find((noun) => noun.startsWith(word));
+    const mayBeIncomplete = nextWord === undefined && word.length >= MIN_SOUND_CHANGE_LENGTH;
+    const completion = mayBeIncomplete && completeWord(word);
     if (completion) {
       addCandidate(completion, COSTS.truncation);
     }
@@ -86,19 +105,32 @@ export function createWordCorrector(trie, markerWords) {
     return null;
   }
 
-  function correctWord(word, previousWord, nextWord) {
+  function correctWord(words, index, isCautious) {
+    const word = words[index];
     if (isKnown(word) || word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
       return word;
     }
-    const candidates = listCandidates(word, previousWord, nextWord);
-    if (candidates.length > 0) {
-      return candidates.reduce((best, next) => (next.cost < best.cost ? next : best)).text;
+    const mayBeCut = index === words.length - 1 && words.length >= MIN_TRUNCATED_NAME_WORD_COUNT;
+    const completion = mayBeCut && completeWord(word);
+    if (completion) {
+      return completion;
     }
-    return splitJoinedWords(word) ?? nounsByPhoneticKey.get(encodePhonetically(word)) ?? word;
+    const [best] = listCandidates(word, words[index - 1], words[index + 1]).sort(
+      (first, second) => first.cost - second.cost,
+    );
+    if (isCautious) {
+      return best && best.cost <= MAX_CAUTIOUS_COST ? best.text : word;
+    }
+    return (
+      best?.text ??
+      splitJoinedWords(word) ??
+      nounsByPhoneticKey.get(encodePhonetically(word)) ??
+      word
+    );
   }
 
-  return (words, indexes) =>
+  return (words, indexes, isCautious) =>
     words.flatMap((word, index) =>
-      indexes.includes(index) ? correctWord(word, words[index - 1], words[index + 1]) : word,
+      indexes.includes(index) ? correctWord(words, index, isCautious) : word,
     );
 }

@@ -70,3 +70,7 @@ export function matchTerms(words, trie) {
 export function hasRole(match, role) {
   return match.senses.some((sense) => sense.role === role);
 }
+
+export function isUnknown(match) {
+  return match.senses.length === 0;
+}

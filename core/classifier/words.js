@@ -3,6 +3,8 @@ import { normalizeText } from '../text.js';
 const WORD = /[א-ת]+|[a-z]+|%/g;
 // A doubled ו stays before ח, where it tells מלווח (a pastry) from מלוח (salty).
 const DOUBLED_VOWEL_LETTER = /(י)י+|(ו)ו+(?!ח)/g;
+// Shoppers put a weight first (500 גרם שניצל). Only a later one indicates a factory package.
+const LEADING_WEIGHT = /^[\d. ]+(גרמ|גר|ג) /;
 const HEBREW_LETTER = /[א-ת]/;
 
 // normalizeText drops commas but keeps digits, which no term contains.
@@ -19,7 +21,7 @@ export function isHebrew(text) {
 
 /** Splits `name` into normalized words. Digits separate words and are dropped; `%` is a word. */
 export function splitWords(name) {
-  return normalizeSpelling(name).match(WORD) ?? [];
+  return normalizeSpelling(name).replace(LEADING_WEIGHT, '').match(WORD) ?? [];
 }
 
 /**

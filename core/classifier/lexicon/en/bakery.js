@@ -6,7 +6,7 @@ export const BAKERY = {
     cornbread, croissant, crumpet, cupcake, danish, donut, doughnut, eclair, flatbread, focaccia,
     hallah, hoagie, honey cake, hot cross buns, kaiser rolls, lachmania, lachmaniot, lafa, laffa,
     lahmaniot, lavash, lechem, loaf, muffin, naan, pain au chocolat, panini, pastry, pita, pitot,
-    pitta, pittas, pumpernickel, roti, rugelach, scone, simit, soda bread, sourdough,
+    pitta, pittas, pumpernickel, roti, rugelach, scone, simit, soda bread, sour dough, sourdough,
     sponge cake, strudel, sub rolls, sufganiyot, sweet buns, teacakes, tortilla, wraps,
     yeast cake`,
   generics: 'cake, pie, quiche, roll, rye, sandwich, tart, toast, wrap',

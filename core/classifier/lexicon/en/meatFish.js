@@ -13,8 +13,8 @@ export const MEAT_FISH = {
     oysters, pancetta, pargiot, pargit, pastrama, pastrami, pate, pepperoni, perch, plaice,
     pollock, pork belly, poultry, prawns, prosciutto, quail, rashers, rib eye, ribeye, ribs, roe,
     rump, salami, salmon, sashimi, sausage, scallops, sea bream, seabass, seafood, shank,
-    shawarma, shnitzel, shrimp, silverside, sirloin, snapper, sole, soup bones, squid, steak,
-    stew meat, striploin, swordfish, t bone, tenderloin, thigh, tilapia, tongue, trout,
+    shawarma, shnitzel, shrimp, silverside, sirloin, snapper, sole, soup bones, squid, stake,
+    steak, stew meat, striploin, swordfish, t bone, tenderloin, thigh, tilapia, tongue, trout,
     tuna steak, turkey neck, venison, whitefish, wiener, wings`,
   foods: `
     beef, chicken, duck, fish, goose, lamb, mutton, pork, turkey, veal`,

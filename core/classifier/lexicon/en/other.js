@@ -18,9 +18,9 @@ export const OTHER = {
     party hats, peeler, pen, pencil, pillow, pitcher, plant, play doh, playdough, poo bags,
     poop bags, post it, pot, power strip, present, propane, puzzle, pyjamas, ribbon,
     rolling papers, rolling pin, roses, rubber bands, rug, ruler, safety pins, sandals, saucepan,
-    school supplies, scissors, screwdriver, screws, seedlings, sellotape, sharpener, sharpie,
-    sheets, shirt, shoelaces, shoes, sieve, sim card, sketchbook, skillet, slippers, smokes,
-    socks, soil, sparklers, spatula, stamps, stapler, staples, stationery, stickers,
+    school supplies, scissors, screwdriver, screws, seedlings, sellotape, sewing kit, sharpener,
+    sharpie, sheets, shirt, shoelaces, shoes, sieve, sim card, sketchbook, skillet, slippers,
+    smokes, socks, soil, sparklers, spatula, stamps, stapler, staples, stationery, stickers,
     sticky notes, stockings, strainer, streamers, sunglasses, t shirt, tape, tea lights,
     tea towel, tealights, thermos, thread, thumbtacks, tights, toaster, tobacco, toner cartridge,
     tongs, torch, towel, toy, trash can, tshirt, tulips, tupperware, twine, umbrella, underwear,
@@ -30,7 +30,8 @@ export const OTHER = {
     ball, basket, bbq, board, bowl, bulb, dish, filter, filters, fork, holder, jug, mitts, nails,
     rack, rope, spoon, string, tray`,
   brands: `
-    aa, aaa, brita, duracell, energizer, led, lego, marlboro, ocb, terea`,
+    aa, aaa, brita, duracell, energizer, fanda, ld, led, lego, marlboro, ocb, patisserie, smk,
+    terea`,
   compounds: {
     'printer, wrapping, copy, gift': 'paper, wrap',
   },

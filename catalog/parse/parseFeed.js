@@ -33,7 +33,7 @@ export function parseFeedXml(xml, fileName = '') {
   const { header, containerType, unknownPath } = readRows(xml, (row, currentHeader, rowType) => {
     type ??= rowType ?? detectRowType(row);
     feedId ??= row.feedId;
-    hasKnownFields ||= detectRowType(row) !== null || row.itemCode !== undefined;
+    hasKnownFields ||= detectRowType(row) !== null;
     const record = RECORD_FACTORIES[type]?.(row, currentHeader) ?? { reason: 'unknown fields' };
     if (record.reason === undefined) {
       records.push(record);
@@ -52,7 +52,7 @@ export function parseFeedXml(xml, fileName = '') {
     throw new FeedError(`unknown dialect: no known row element in ${path}`);
   }
   if (rowCount > 0 && records.length === 0 && !hasKnownFields) {
-    throw new FeedError(`unknown dialect: no known field in ${rowCount} ${type} rows`);
+    throw new FeedError(`unknown dialect: the ${type} rows lack their required fields`);
   }
   return {
     type,

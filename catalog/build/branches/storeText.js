@@ -20,7 +20,7 @@ const NAME_NOISE_PATTERNS = {
 };
 
 export function isPhysicalStore({ storeType, name }) {
-  return storeType !== ONLINE_STORE_TYPE && !NON_PHYSICAL_NAME_PATTERN.test(name);
+  return storeType !== ONLINE_STORE_TYPE && !NON_PHYSICAL_NAME_PATTERN.test(cleanText(name));
 }
 
 function trimPunctuation(text) {

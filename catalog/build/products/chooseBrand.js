@@ -2,7 +2,8 @@ import { cleanText, normalizeText } from '../../../core/text.js';
 import { memoize } from '../../parse/memoize.js';
 import { findMaxBy } from '../collections.js';
 
-/** Longer values are the legal names of suppliers and factories. */
+const MIN_LONG_BRAND_VOTE_COUNT = 3;
+/** Longer values that few chains give are the legal names of suppliers and factories. */
 const BRAND_PATTERN = /^[^\s.,]+( [^\s.,]+)?$/;
 const PLACEHOLDER_PATTERN =
   /^(לא ידוע|unknown|general|null|none|כללי|משתנה|שונות|אחר|אין|יבוא|ישראל|ספק.*|יצרן.*|אתר .*|מפעל .*|קריות זול|[^\p{L}]*|.)$/iu;
@@ -33,7 +34,10 @@ export function chooseBrand(items) {
       isInName: nameText.includes(` ${normalizeText(brand)} `),
       voteCount: brands.filter((other) => other.startsWith(brand)).length,
     }))
-    .filter(({ brand, isInName }) => isInName || BRAND_PATTERN.test(brand));
+    .filter(
+      ({ brand, isInName, voteCount }) =>
+        isInName || voteCount >= MIN_LONG_BRAND_VOTE_COUNT || BRAND_PATTERN.test(brand),
+    );
   const getScore = ({ brand, isInName, voteCount }) =>
     (isInName ? items.length : 0) + voteCount + (/[א-ת]/.test(brand) ? 0.5 : 0);
   return findMaxBy(candidates, getScore)?.brand ?? null;

@@ -12,6 +12,11 @@ function removeBareAmount(name, unitSize) {
   return /\d\d$/.test(suffix) && name.endsWith(suffix) ? name.slice(0, -suffix.length) : name;
 }
 
+/** Geresh and gershayim are right-to-left characters, so they stay beside their word in any layout. */
+function applyHebrewPunctuation(text) {
+  return text.replace(/(?<=[א-ת])"(?=[א-ת])/g, '״').replace(/(?<=[א-ת])'/g, '׳');
+}
+
 function createProduct({ barcode, produceId, items }) {
   if (produceId !== null) {
     const name = getProduceName(produceId);
@@ -29,12 +34,13 @@ function createProduct({ barcode, produceId, items }) {
     return null;
   }
   const isWeighted = isMostlyWeighted(items);
+  const brand = chooseBrand(items);
   const unitSize = isWeighted ? null : chooseUnitSize(name, items);
   const { category, isConfident } = classifyItem(name);
   return {
     barcode,
-    name: removeBareAmount(name, unitSize),
-    brand: chooseBrand(items),
+    name: applyHebrewPunctuation(removeBareAmount(name, unitSize)),
+    brand: brand && applyHebrewPunctuation(brand),
     unitSize,
     defaultCategory: isConfident ? category : null,
     isWeighted,

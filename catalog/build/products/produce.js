@@ -29,7 +29,7 @@ const PRODUCE_NAMES = {
   fennel: ['שומר'],
   celeriac: ['שורש סלרי', 'סלרי ראש'],
   'parsley-root': ['שורש פטרוזיליה'],
-  ginger: ["ג'ינג'ר", 'זנגביל', "שורש ג'ינג'ר"],
+  ginger: ['ג׳ינג׳ר', 'זנגביל', "שורש ג'ינג'ר"],
   leek: ['כרישה', 'לוף', 'פרסה'],
   artichoke: ['ארטישוק'],
   'jerusalem-artichoke': ['ארטישוק ירושלמי'],
@@ -93,7 +93,7 @@ const PRODUCE_NAMES = {
   papaya: ['פפאיה'],
   guava: ['גויאבה'],
   'passion-fruit': ['פסיפלורה'],
-  lychee: ["ליצ'י"],
+  lychee: ['ליצ׳י'],
 };
 
 const NEUTRAL_WORDS = new Set(

@@ -44,7 +44,7 @@ function createChainBase(table) {
   const barcodes = sortBarcodes([...offersByBarcode.keys()]);
   const offers = barcodes.flatMap((barcode) => offersByBarcode.get(barcode));
   const offerSets = offers.map((offer) => table.promotionSets[offer.promotionIndex]);
-  const promotionSets = [...new Set([NO_PROMOTIONS, ...offerSets.toSorted()])];
+  const promotionSets = [...new Set([NO_PROMOTIONS, ...offerSets])];
   const setIndexes = indexValues(promotionSets);
   let offerEnd = 0;
   return {

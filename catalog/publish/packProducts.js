@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { groupBy, splitIntoChunks } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/pack/collections.js';
 import { sortBarcodes } from '../../core/pack/columns.js';
 import { encodeProductPack } from '../../core/pack/productPack.js';
+import { splitIntoBatches } from '../../core/splitIntoBatches.js';
 
 const PRODUCTS_PER_PACK = 2500;
 
@@ -16,7 +17,7 @@ function partitionProducts(stocksByBarcode) {
     const { chainIds } = stocksByBarcode.get(barcode);
     return chainIds.length === 1 ? chainIds[0] : null;
   });
-  return [...groups.values()].flatMap((barcodes) => splitIntoChunks(barcodes, PRODUCTS_PER_PACK));
+  return [...groups.values()].flatMap((barcodes) => splitIntoBatches(barcodes, PRODUCTS_PER_PACK));
 }
 
 /**
@@ -48,7 +49,7 @@ export async function packProducts(stocksByBarcode, previous, addPack) {
   }
 
   const partition = partitionProducts(stocksByBarcode);
-  const changedChunks = splitIntoChunks(sortBarcodes(changedBarcodes), PRODUCTS_PER_PACK);
+  const changedChunks = splitIntoBatches(sortBarcodes(changedBarcodes), PRODUCTS_PER_PACK);
   const obsoleteCount = previousProducts.size - unchangedPackIndexes.size;
   const shouldRepack =
     Math.max(changedBarcodes.length, obsoleteCount) > stocksByBarcode.size * MAX_CHANGED_SHARE ||

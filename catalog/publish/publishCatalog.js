@@ -1,5 +1,5 @@
-import { splitIntoChunks } from '../../core/pack/collections.js';
 import { listPackIds } from '../../core/pack/manifest.js';
+import { splitIntoBatches } from '../../core/splitIntoBatches.js';
 import { diffDirectory, diffPrices, diffProducts } from './documentChanges.js';
 import { packCatalog } from './packCatalog.js';
 import { createPackWriter } from './packWriter.js';
@@ -21,7 +21,7 @@ function createCountingWriter(store) {
 
 async function uploadPacks(packs, writeChanges, onProgress) {
   let completedCount = 0;
-  for (const chunk of splitIntoChunks(packs, PACKS_PER_WRITE)) {
+  for (const chunk of splitIntoBatches(packs, PACKS_PER_WRITE)) {
     await writeChanges(chunk.map(([id, data]) => ({ path: `packs/${id}`, data: { data } })));
     completedCount += chunk.length;
     onProgress({ step: 'packs', completedCount, totalCount: packs.length });

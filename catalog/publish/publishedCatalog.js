@@ -1,19 +1,10 @@
 import { createBranchDecoder } from '../../core/pack/branchPack.js';
 import { readChainBase } from '../../core/pack/chainBase.js';
+import { memoize } from '../../core/pack/collections.js';
 import { decodePack, isPackIntact } from '../../core/pack/container.js';
 import { listBasePackIds, readManifest } from '../../core/pack/manifest.js';
-import { listOffers } from '../../core/pack/priceTable.js';
+import { parsePromotions } from '../../core/pack/priceTable.js';
 import { decodeProductPack } from '../../core/pack/productPack.js';
-
-function memoize(compute) {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) {
-      results.set(key, compute(key));
-    }
-    return results.get(key);
-  };
-}
 
 /** Returns `readPack(packId)`, which fetches each pack once unless it is in `newPacks`. */
 export function createPackReader(store, newPacks) {
@@ -32,13 +23,22 @@ export async function openPublishedCatalog(manifestId, readPack) {
   const manifest = await readManifest(manifestId, () => readPack);
   const chainsById = new Map(manifest.chains.map((chain) => [chain.id, chain]));
   const branchesById = new Map(manifest.branches.map((branch) => [branch.id, branch]));
-  const readBase = memoize((chainId) => readChainBase(chainsById.get(chainId), readPack));
-  const getDecoder = memoize(async (chainId) => createBranchDecoder(await readBase(chainId)));
+  // Branches are read chain by chain, so only the latest chain stays in memory.
+  let openChain = null;
+
+  async function openBase(chainId) {
+    if (openChain?.chainId !== chainId) {
+      const base = await readChainBase(chainsById.get(chainId), readPack);
+      const getPromotions = memoize(parsePromotions);
+      openChain = { chainId, base, getPromotions, ...createBranchDecoder(base) };
+    }
+    return openChain;
+  }
 
   return {
     manifest,
     chainsById,
-    readBase,
+    readBase: async (chainId) => (await openBase(chainId)).base,
 
     /** Resolves to a Map of barcode to `{ product, packIndex }`. */
     readProducts: memoize(async () => {
@@ -56,8 +56,13 @@ export async function openPublishedCatalog(manifestId, readPack) {
       if (!branch) {
         return [];
       }
-      const { table, decodeBranch } = await getDecoder(branch.chainId);
-      return listOffers(table, decodeBranch(await readPack(branch.packId)));
+      const { table, decodeBranch, getPromotions } = await openBase(branch.chainId);
+      const { itemIndexes, prices, promotionIndexes } = decodeBranch(await readPack(branch.packId));
+      return Array.from(itemIndexes, (itemIndex, index) => ({
+        barcode: table.barcodes[itemIndex],
+        price: prices[index],
+        promotions: getPromotions(table.promotionSets[promotionIndexes[index]]),
+      }));
     },
 
     /** Returns a string that is equal in two versions only if the branch's offers are equal. */

@@ -1,5 +1,13 @@
-import { splitIntoChunks } from './collections.js';
-import { decodeBarcodes, decodePrices, encodeBarcodes, encodePrices } from './columns.js';
+import { splitIntoBatches } from '../splitIntoBatches.js';
+import {
+  decodeBarcodes,
+  decodeOptionalIndexes,
+  decodePrices,
+  encodeBarcodes,
+  encodeOptionalIndexes,
+  encodePrices,
+} from './columns.js';
+import { decodePromotionPack, encodePromotionPack } from './promotionPack.js';
 
 /**
  * @typedef {object} ChainBase The offers that several branches of a chain share.
@@ -25,7 +33,7 @@ function encodeItemPack(base, startIndex, barcodes) {
       barcodeGaps,
       barcodes.map((_, index) => starts[index + 1] - starts[index]),
       ...encodePrices(sliceOffers(base.prices)),
-      sliceOffers(base.promotionIndexes),
+      encodeOptionalIndexes(sliceOffers(base.promotionIndexes)),
     ],
   };
 }
@@ -33,12 +41,12 @@ function encodeItemPack(base, startIndex, barcodes) {
 /** Returns the contents of the packs that hold `base`. */
 export function encodeChainBase(base) {
   return {
-    itemPacks: splitIntoChunks(base.barcodes, ITEMS_PER_PACK).map((barcodes, index) =>
+    itemPacks: splitIntoBatches(base.barcodes, ITEMS_PER_PACK).map((barcodes, index) =>
       encodeItemPack(base, index * ITEMS_PER_PACK, barcodes),
     ),
-    promotionPacks: splitIntoChunks(base.promotionSets, PROMOTION_SETS_PER_PACK).map((sets) => ({
-      text: sets.join('\n'),
-    })),
+    promotionPacks: splitIntoBatches(base.promotionSets, PROMOTION_SETS_PER_PACK).map(
+      encodePromotionPack,
+    ),
   };
 }
 
@@ -53,16 +61,15 @@ export async function readChainBase(chain, readPack) {
   };
   for (const packId of chain.itemPackIds) {
     const { text, columns } = await readPack(packId);
-    const [barcodeGaps, offerCounts, shekelDeltas, agorot, promotionIndexes] = columns;
+    const [barcodeGaps, offerCounts, shekelDeltas, agorot, promotionCodes] = columns;
     let offerEnd = base.prices.length;
     base.offerStarts = base.offerStarts.concat(offerCounts.map((count) => (offerEnd += count)));
     base.barcodes = base.barcodes.concat(decodeBarcodes(barcodeGaps, JSON.parse(text)));
     base.prices = base.prices.concat(decodePrices(shekelDeltas, agorot));
-    base.promotionIndexes = base.promotionIndexes.concat(promotionIndexes);
+    base.promotionIndexes = base.promotionIndexes.concat(decodeOptionalIndexes(promotionCodes));
   }
   for (const packId of chain.promotionPackIds) {
-    const { text } = await readPack(packId);
-    base.promotionSets = base.promotionSets.concat(text.split('\n'));
+    base.promotionSets = base.promotionSets.concat(decodePromotionPack(await readPack(packId)));
   }
   return base;
 }

@@ -1,10 +1,3 @@
-/** Splits `values` into consecutive arrays of at most `size` elements. */
-export function splitIntoChunks(values, size) {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  );
-}
-
 /** Returns a Map from each `getKey(value)` to its values, in their original order. */
 export function groupBy(values, getKey) {
   const groups = new Map();
@@ -33,4 +26,14 @@ export function createInterner(values, indexesByValue = new Map()) {
 /** Returns a Map from each of `values` to its index. */
 export function indexValues(values) {
   return new Map(values.map((value, index) => [value, index]));
+}
+
+/** Returns `compute` with its result for each key kept in `results`. */
+export function memoize(compute, results = new Map()) {
+  return (key) => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
 }

@@ -1,14 +1,14 @@
 /* global atob, btoa */
 import { inflateSync, strFromU8, strToU8 } from 'fflate';
+import { decodeText, encodeText } from './columns.js';
 
-// A pack's content is `{ text, columns }`: a string and arrays of non-negative integers. Each is
-// deflated on its own, so that it gets its own Huffman table, and the sections are joined as
-// base64. Firestore's bytes type is avoided: its React Native build passes every byte as an
-// argument of one call, which overflows the stack for a large value.
+// A pack's content is `{ text, columns }`: a string and arrays of non-negative integers. Each is a
+// section "<byte count>:<base64 of deflated varints>" with its own Huffman table, and sections are
+// joined by dots. Firestore's bytes type is avoided: its React Native build passes every byte as
+// an argument of one call, which overflows the stack for a large value.
 
 export const PACK_FORMAT = 1;
 
-const SECTION_SEPARATOR = '.';
 const CHECKSUM_LENGTH = 8;
 
 /** Encodes LEB128 varints. Division replaces bit shifts because barcodes exceed 32 bits. */
@@ -29,36 +29,38 @@ function encodeVarints(values) {
 }
 
 function decodeVarints(bytes) {
-  const values = [];
   const byteCount = bytes.length;
-  for (let offset = 0; offset < byteCount; offset += 1) {
-    let value = bytes[offset];
-    if (value >= 128) {
-      value -= 128;
-      let scale = 1;
-      do {
-        offset += 1;
-        scale *= 128;
-        value += (bytes[offset] & 127) * scale;
-      } while (bytes[offset] >= 128);
+  const values = new Array(byteCount);
+  let valueCount = 0;
+  let offset = 0;
+  while (offset < byteCount) {
+    let byte = bytes[offset++];
+    let value = byte & 127;
+    for (let scale = 128; byte >= 128; scale *= 128) {
+      byte = bytes[offset++];
+      value += (byte & 127) * scale;
     }
-    values.push(value);
+    values[valueCount++] = value;
   }
+  values.length = valueCount;
   return values;
 }
 
 /** Returns the string that a pack document stores. `deflate` maps bytes to raw DEFLATE bytes. */
 export function encodePack({ text = '', columns = [] }, deflate) {
-  return [strToU8(text), ...columns.map(encodeVarints)]
-    .map((bytes) => btoa(strFromU8(deflate(bytes), true)))
-    .join(SECTION_SEPARATOR);
+  return [encodeText(text), ...columns]
+    .map(encodeVarints)
+    .map((bytes) => `${bytes.length}:${btoa(strFromU8(deflate(bytes), true))}`)
+    .join('.');
 }
 
 export function decodePack(data) {
-  const [text, ...columns] = data
-    .split(SECTION_SEPARATOR)
-    .map((section) => inflateSync(strToU8(atob(section), true)));
-  return { text: strFromU8(text), columns: columns.map(decodeVarints) };
+  const [textCodes, ...columns] = data.split('.').map((section) => {
+    const [byteCount, base64] = section.split(':');
+    const out = new Uint8Array(Number(byteCount));
+    return out.length === 0 ? [] : decodeVarints(inflateSync(strToU8(atob(base64), true), { out }));
+  });
+  return { text: decodeText(textCodes), columns };
 }
 
 /** Returns the 32-bit FNV-1a hash of `data` in hexadecimal. It ends every pack's id. */

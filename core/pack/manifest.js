@@ -1,4 +1,4 @@
-import { splitIntoChunks } from './collections.js';
+import { splitIntoBatches } from '../splitIntoBatches.js';
 
 /**
  * @typedef {object} Manifest Every pack of one version of the catalog.
@@ -13,7 +13,7 @@ const BRANCHES_PER_PACK = 250;
 
 /** Encodes a manifest with `addPack(content) -> packId`, and returns the id of its root pack. */
 export function writeManifest({ chains, branches, productPackIds }, addPack) {
-  const directoryPackIds = splitIntoChunks(branches, BRANCHES_PER_PACK).map((chunk) =>
+  const directoryPackIds = splitIntoBatches(branches, BRANCHES_PER_PACK).map((chunk) =>
     addPack({ text: JSON.stringify(chunk) }),
   );
   return addPack({ text: JSON.stringify({ chains, productPackIds, directoryPackIds }) });

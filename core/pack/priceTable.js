@@ -1,5 +1,5 @@
 import { createPromotion } from '../promotion.js';
-import { createInterner, indexValues } from './collections.js';
+import { createInterner, indexValues, memoize } from './collections.js';
 
 /**
  * @typedef {object} PriceTable One chain's offers, without an object per offer.
@@ -17,8 +17,8 @@ export const NO_PROMOTIONS = '[]';
 
 const PROMOTION_FIELDS = [
   'description',
-  'bundleQuantity',
   'bundlePrice',
+  'bundleQuantity',
   'minQuantity',
   'maxQuantity',
   'condition',
@@ -55,26 +55,23 @@ export function createBranchColumns(offerCount) {
 export function createPriceTableBuilder() {
   const table = { barcodes: [], promotionSets: [NO_PROMOTIONS], branches: [] };
   const internBarcode = createInterner(table.barcodes);
-  const internPromotions = createInterner(table.promotionSets, indexValues(table.promotionSets));
+  const internSet = createInterner(table.promotionSets, indexValues(table.promotionSets));
+  // Offers often share one array of promotions, which is then serialized once.
+  const internPromotions = memoize(
+    (promotions) => internSet(serializePromotions(promotions)),
+    new WeakMap(),
+  );
 
   function addBranch(offers) {
     const columns = createBranchColumns(offers.length);
     offers.forEach((offer, index) => {
       columns.itemIndexes[index] = internBarcode(offer.barcode);
       columns.prices[index] = offer.price;
-      columns.promotionIndexes[index] = internPromotions(serializePromotions(offer.promotions));
+      columns.promotionIndexes[index] =
+        offer.promotions.length > 0 ? internPromotions(offer.promotions) : 0;
     });
     table.branches.push(columns);
   }
 
   return { table, addBranch };
-}
-
-/** Returns `[{ barcode, price, promotions }]` for the `columns` of one of `table`'s branches. */
-export function listOffers(table, columns) {
-  return Array.from(columns.itemIndexes, (itemIndex, index) => ({
-    barcode: table.barcodes[itemIndex],
-    price: columns.prices[index],
-    promotions: parsePromotions(table.promotionSets[columns.promotionIndexes[index]]),
-  }));
 }

@@ -68,7 +68,7 @@ export async function createOfferRows(table, firstSetId, pause) {
       }
       codes[positions[index]] = NOT_STOCKED_CODE + 1 + offset / 2;
     }
-    return { choices: String.fromCharCode(...codes), variants, branchCount: end - start };
+    return { choices: String.fromCharCode.apply(null, codes), variants, branchCount: end - start };
   }
 
   return { promotionSets, createRow };

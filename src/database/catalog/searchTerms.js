@@ -9,7 +9,7 @@ const MAX_QUERY_TOKEN_COUNT = 8;
 
 /** For each ending of a Hebrew noun, the endings of its other forms. Final letters are medial. */
 const INFLECTIONS = [
-  { pattern: /^([א-ת]{3,})(ימ|ות)$/, endings: ['', 'ה', 'ת', 'ית'] },
+  { pattern: /^([א-ת]{3,})(ימ|ות)$/, endings: ['', 'ה', 'ת', 'י', 'ית'] },
   { pattern: /^([א-ת]{2})ות$/, endings: ['ה', 'ת'] },
   { pattern: /^([א-ת]{3,})ה$/, endings: ['ת', 'ות', 'ימ'] },
   { pattern: /^([א-ת]{2})ה$/, endings: ['ת', 'ות'] },

@@ -1,4 +1,5 @@
-import { groupBy, splitIntoChunks } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/pack/collections.js';
+import { splitIntoBatches } from '../../../core/splitIntoBatches.js';
 import { createOfferRows } from './offerRows.js';
 import { createSearchTerms } from './searchTerms.js';
 
@@ -25,7 +26,7 @@ export function createSnapshotWriter(database, pause) {
   let nextSetId = 1;
 
   async function insertRows(table, columns, rows) {
-    for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
+    for (const chunk of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
       await database.execute(...createInsert(table, columns, chunk));
       await pause();
     }
@@ -94,7 +95,7 @@ export function createSnapshotWriter(database, pause) {
 
   /** Writes the added products and their search index, calling `onProgress(fraction)`. */
   async function writeProducts(onProgress) {
-    const chunks = splitIntoChunks(await rankBarcodes(), ROWS_PER_STATEMENT);
+    const chunks = splitIntoBatches(await rankBarcodes(), ROWS_PER_STATEMENT);
     for (const [chunkIndex, barcodes] of chunks.entries()) {
       const firstId = chunkIndex * ROWS_PER_STATEMENT + 1;
       const products = barcodes.map((barcode) => productsByBarcode.get(barcode));

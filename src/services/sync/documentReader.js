@@ -1,8 +1,8 @@
 import { getAreaBounds } from '../../../core/grid.js';
-import { splitIntoChunks } from '../../../core/pack/collections.js';
 import { toOffer, toProduct } from '../../../core/pack/documents.js';
 import { createPriceTableBuilder } from '../../../core/pack/priceTable.js';
 import { SyncError } from '../../../core/pack/syncError.js';
+import { splitIntoBatches } from '../../../core/splitIntoBatches.js';
 import { selectBranches } from './selectBranches.js';
 import { BATCH_SIZE } from './syncTask.js';
 
@@ -26,7 +26,7 @@ export async function openDocumentReader({ meta, area, catalogSource, task, onDo
   );
   const { chains, groups } = selectBranches(allChains, allBranches, area);
   const branchIds = groups.flatMap((group) => group.branches.map((branch) => branch.id));
-  const batches = splitIntoChunks(branchIds, BATCH_SIZE);
+  const batches = splitIntoBatches(branchIds, BATCH_SIZE);
   const offersByBranchId = new Map();
   const barcodes = new Set();
   let readBatchCount = 0;
@@ -69,8 +69,8 @@ export async function openDocumentReader({ meta, area, catalogSource, task, onDo
     },
 
     async readProducts(onProducts) {
-      const queries = splitIntoChunks([...barcodes], BATCH_SIZE);
-      const rounds = splitIntoChunks(queries, PARALLEL_PRODUCT_QUERY_COUNT);
+      const queries = splitIntoBatches([...barcodes], BATCH_SIZE);
+      const rounds = splitIntoBatches(queries, PARALLEL_PRODUCT_QUERY_COUNT);
       for (const [index, round] of rounds.entries()) {
         const results = await task.request(() =>
           Promise.all(round.map((batch) => catalogSource.getProducts(batch))),

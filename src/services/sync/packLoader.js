@@ -1,7 +1,10 @@
-import { splitIntoChunks } from '../../../core/pack/collections.js';
 import { decodePack, isPackIntact } from '../../../core/pack/container.js';
 import { SyncError } from '../../../core/pack/syncError.js';
+import { splitIntoBatches } from '../../../core/splitIntoBatches.js';
 import { BATCH_SIZE } from './syncTask.js';
+
+/** Few enough that on a slow connection some packs finish before the batch times out. */
+const PARALLEL_REQUEST_COUNT = 10;
 
 /** Loads packs from the cache or the network, a batch at a time, ahead of their use. */
 export function createPackLoader({ catalogSource, packCache, task }) {
@@ -10,17 +13,21 @@ export function createPackLoader({ catalogSource, packCache, task }) {
 
   async function downloadPacks(packIds, onPackLoaded) {
     const packs = new Map();
+    const queuedIds = [...packIds];
     let isWaiting = true;
-    async function downloadPack(packId) {
-      const data = await catalogSource.getPack(packId);
-      if (isWaiting) {
-        packs.set(packId, data);
-        onPackLoaded();
+    async function drainQueue() {
+      while (isWaiting && queuedIds.length > 0) {
+        const packId = queuedIds.shift();
+        const data = await catalogSource.getPack(packId);
+        if (isWaiting) {
+          packs.set(packId, data);
+          onPackLoaded();
+        }
       }
     }
     // A failed request does not end the batch: the packs that do arrive serve the retry.
     const failure = await task
-      .request(() => Promise.allSettled(packIds.map(downloadPack)))
+      .request(() => Promise.allSettled(Array.from({ length: PARALLEL_REQUEST_COUNT }, drainQueue)))
       .then(
         (results) => results.find((result) => result.status === 'rejected')?.reason,
         (error) => error,
@@ -71,7 +78,7 @@ export function createPackLoader({ catalogSource, packCache, task }) {
       const batchesByPackId = new Map();
       let loadedCount = 0;
       const onPackLoaded = () => onProgress((loadedCount += 1) / uniqueIds.length);
-      for (const batchIds of splitIntoChunks(uniqueIds, BATCH_SIZE)) {
+      for (const batchIds of splitIntoBatches(uniqueIds, BATCH_SIZE)) {
         lastBatch = lastBatch.then(() => loadBatch(batchIds, onPackLoaded));
         batchIds.forEach((packId) => batchesByPackId.set(packId, lastBatch));
       }

@@ -5,14 +5,14 @@ export function getDistanceMeters(from, to) {
   return getDistance(from, to);
 }
 
-/**
- * Returns the branches within `location.radiusKm` whose chain is not in `disabledChainIds`,
- * nearest first, each with `distanceMeters`.
- */
-export function findBranchesInRange(branches, location, disabledChainIds) {
+/** Returns `branches`, each with its `distanceMeters` from `point`, nearest first. */
+export function measureBranches(branches, point) {
   return branches
-    .filter((branch) => !disabledChainIds.includes(branch.chainId))
-    .map((branch) => ({ ...branch, distanceMeters: getDistanceMeters(location, branch) }))
-    .filter((branch) => branch.distanceMeters <= location.radiusKm * 1000)
+    .map((branch) => ({ ...branch, distanceMeters: getDistanceMeters(point, branch) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
+}
+
+/** True when a measured branch is within `radiusKm` and its chain is enabled. */
+export function isBranchInRange(branch, radiusKm, disabledChainIds = []) {
+  return branch.distanceMeters <= radiusKm * 1000 && !disabledChainIds.includes(branch.chainId);
 }

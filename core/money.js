@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 
 // Amounts are integer agorot in memory and in SQLite, and decimal strings of shekels in Firestore.
-// All arithmetic on amounts is in this module.
+// Every amount that is shown or stored is computed by this module.
 
 const AGOROT_PER_SHEKEL = 100;
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;

@@ -1,0 +1,29 @@
+import { openRecordStore } from './openRecordStore.js';
+import { LOCATION_SCHEMA, USER_SCHEMA } from './schemas.js';
+
+/** Opens everything that the shopper has stored. Its operations run one at a time, in order. */
+export async function openUserStorage(sqlite) {
+  const recordStores = [
+    await openRecordStore(sqlite, USER_SCHEMA),
+    await openRecordStore(sqlite, LOCATION_SCHEMA),
+  ];
+  let lastOperation = Promise.resolve();
+
+  function enqueue(runOperation) {
+    const operation = lastOperation.then(async () => {
+      for (const recordStore of recordStores) {
+        await runOperation(recordStore);
+      }
+    });
+    // The caller handles a failure, and the next operation runs regardless.
+    lastOperation = operation.catch(() => {});
+    return operation;
+  }
+
+  return {
+    initialTables: Object.assign({}, ...recordStores.map((store) => store.initialTables)),
+    save: (recordsByTable) => enqueue((recordStore) => recordStore.save(recordsByTable)),
+    erase: () => enqueue((recordStore) => recordStore.erase()),
+    close: () => enqueue((recordStore) => recordStore.close()),
+  };
+}

@@ -1,0 +1,67 @@
+export const common = {
+  appName: 'Salsala',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  continue: 'Continue',
+  retry: 'Try again',
+  undo: 'Undo',
+  quantity: 'Quantity',
+  increase: 'Increase quantity',
+  decrease: 'Decrease quantity',
+  radius: 'Search radius (km)',
+  cheapest: 'Cheapest',
+  saveFailed: 'Your change isn’t saved yet. Free up some space and we’ll try again.',
+  openSettings: 'Open system settings',
+  nameRequired: 'Type a name first.',
+  nameTooLong: 'A name can have up to {{maxLength}} characters.',
+  branchName: '{{chain}} {{branch}}',
+  branchCount_one: '1 branch',
+  branchCount_other: '{{count}} branches',
+};
+
+export const tabs = { scan: 'Scan', list: 'List', stores: 'Stores', settings: 'Settings' };
+
+export const units = {
+  g: '{{amount}} g',
+  kg: '{{amount}} kg',
+  ml: '{{amount}} ml',
+  l: '{{amount}} L',
+  m: '{{amount}} m',
+  unit: '{{amount}} pcs',
+  km: '{{amount}} km',
+  kilogram: 'kg',
+  byWeight: 'By weight',
+  approximate: 'about {{distance}}',
+  per: {
+    '100g': '{{price}} / 100 g',
+    '100ml': '{{price}} / 100 ml',
+    unit: '{{price}} each',
+    m: '{{price}} / m',
+    kg: '{{price}} / kg',
+  },
+};
+
+export const dates = { today: 'today at {{time}}', other: '{{date}}, {{time}}' };
+
+export const categories = {
+  produce: 'Produce',
+  dairy_eggs: 'Dairy, eggs & salads',
+  meat_fish: 'Meat & fish',
+  bakery: 'Bakery',
+  dry_goods: 'Dry goods & cans',
+  frozen: 'Frozen',
+  drinks: 'Drinks, coffee & tea',
+  snacks: 'Snacks & sweets',
+  cleaning: 'Cleaning & disposables',
+  personal_care: 'Personal care & pharmacy',
+  baby: 'Baby',
+  other: 'Other',
+};
+
+export const recovery = {
+  title: 'Something went wrong',
+  message: 'Your lists are saved on this phone. Try again to carry on.',
+  reloadPrices: 'Download prices again',
+};

@@ -1,0 +1,40 @@
+export const basket = {
+  title: 'השוואת סלים',
+  winner: 'הסל הזול ביותר',
+  allBranches: 'כל הסניפים',
+  byTotal: 'לפי מחיר',
+  byDistance: 'לפי מרחק',
+  coverage: '{{pricedCount}} מתוך {{productCount}}',
+  partial: 'סל חלקי',
+  missingCount_zero: 'אין חסרים',
+  missingCount_one: 'אחד חסר',
+  missingCount_two: '2 חסרים',
+  missingCount_other: '{{count}} חסרים',
+  customNotice_one: 'פריט אחד בלי מחיר לא נכלל בסכומים',
+  customNotice_two: 'שני פריטים בלי מחיר לא נכללים בסכומים',
+  customNotice_other: '{{count}} פריטים בלי מחיר לא נכללים בסכומים',
+  rareItem: {
+    title: 'מוצר אחד נדיר מכריע את ההשוואה',
+    message:
+      'בלי {{firstName}}, הכי זול בסניף {{branch}}: {{total}}, חיסכון של {{saving}} על שאר הסל.',
+  },
+  rareItems: {
+    title: 'שני מוצרים נדירים מכריעים את ההשוואה',
+    message:
+      'בלי {{firstName}} ובלי {{secondName}}, הכי זול בסניף {{branch}}: {{total}}, חיסכון של {{saving}} על שאר הסל.',
+  },
+  split: {
+    title: 'פיצול בין שני סניפים',
+    total: 'סך הכול בשני הסניפים',
+    saving: 'חיסכון נוסף של {{saving}}',
+    extraItems_one: 'משיגים עוד מוצר אחד, ב־{{total}} לכל הסל',
+    extraItems_two: 'משיגים עוד שני מוצרים, ב־{{total}} לכל הסל',
+    extraItems_other: 'משיגים עוד {{count}} מוצרים, ב־{{total}} לכל הסל',
+    none: 'במחירים העדכניים מספיק סניף אחד',
+  },
+  empty: {
+    title: 'עוד אין מה להשוות',
+    customItems: 'לפריטים שהקלדתם אין מחיר. התאימו להם מוצרים, ונחשב את הסל בכל סניף.',
+    notSold: 'אף סניף בטווח לא מוכר את המוצרים שברשימה.',
+  },
+};

@@ -1,0 +1,68 @@
+export const common = {
+  appName: 'סלסלה',
+  back: 'חזרה',
+  close: 'סגירה',
+  cancel: 'ביטול',
+  clear: 'ניקוי',
+  continue: 'המשך',
+  retry: 'ניסיון נוסף',
+  undo: 'ביטול',
+  quantity: 'כמות',
+  increase: 'הגדלת הכמות',
+  decrease: 'הקטנת הכמות',
+  radius: 'רדיוס חיפוש (ק״מ)',
+  cheapest: 'הכי זול',
+  saveFailed: 'השינוי עדיין לא נשמר. כדאי לפנות מקום בטלפון, וננסה שוב.',
+  openSettings: 'פתיחת הגדרות המכשיר',
+  nameRequired: 'צריך להקליד שם.',
+  nameTooLong: 'השם יכול להכיל עד {{maxLength}} תווים.',
+  branchName: '{{chain}} {{branch}}',
+  branchCount_one: 'סניף אחד',
+  branchCount_two: 'שני סניפים',
+  branchCount_other: '{{count}} סניפים',
+};
+
+export const tabs = { scan: 'סריקה', list: 'רשימה', stores: 'סניפים', settings: 'הגדרות' };
+
+export const units = {
+  g: '{{amount}} גרם',
+  kg: '{{amount}} ק״ג',
+  ml: '{{amount}} מ״ל',
+  l: '{{amount}} ליטר',
+  m: '{{amount}} מ׳',
+  unit: '{{amount}} יח׳',
+  km: '{{amount}} ק״מ',
+  kilogram: 'ק״ג',
+  byWeight: 'לפי משקל',
+  approximate: 'כ־{{distance}}',
+  per: {
+    '100g': '{{price}} ל־100 גרם',
+    '100ml': '{{price}} ל־100 מ״ל',
+    unit: '{{price}} ליחידה',
+    m: '{{price}} למטר',
+    kg: '{{price}} לק״ג',
+  },
+};
+
+export const dates = { today: 'היום ב־{{time}}', other: '{{date}}, {{time}}' };
+
+export const categories = {
+  produce: 'פירות וירקות',
+  dairy_eggs: 'חלב, ביצים וסלטים',
+  meat_fish: 'בשר, עוף ודגים',
+  bakery: 'לחם ומאפים',
+  dry_goods: 'מזווה ושימורים',
+  frozen: 'קפואים',
+  drinks: 'משקאות, קפה ותה',
+  snacks: 'חטיפים ומתוקים',
+  cleaning: 'ניקיון וחד־פעמי',
+  personal_care: 'טיפוח ופארם',
+  baby: 'תינוקות',
+  other: 'שונות',
+};
+
+export const recovery = {
+  title: 'משהו השתבש',
+  message: 'הרשימות שלכם שמורות בטלפון. אפשר לנסות שוב ולהמשיך מאותה נקודה.',
+  reloadPrices: 'הורדת המחירים מחדש',
+};

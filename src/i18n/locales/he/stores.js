@@ -1,0 +1,32 @@
+export const stores = {
+  summary_one: 'סניף אחד בטווח {{radius}}',
+  summary_two: 'שני סניפים בטווח {{radius}}',
+  summary_other: '{{count}} סניפים בטווח {{radius}}',
+  views: { map: 'מפה', list: 'רשימה' },
+  search: 'רשת, סניף או רחוב',
+  noResults: 'לא מצאנו סניף כזה',
+  noResultsHint: 'החיפוש כולל רק סניפים בטווח, ברשתות שבחרתם.',
+  mapOffline: 'בלי חיבור המפה עשויה להיות ריקה. הרשימה עובדת כרגיל.',
+  recenter: 'חזרה לאזור שלי',
+};
+
+export const branch = {
+  distance: '{{distance}} מכם',
+  approximate: 'המיקום במפה משוער',
+  updatedAt: 'עדכון מחירים: {{time}}',
+  productCount: 'מוצרים בסניף: {{productCount}}',
+  here: 'אני בסניף הזה',
+  navigate: 'ניווט לסניף',
+  navigationFailed: 'לא הצלחנו לפתוח אפליקציית מפות',
+  sections: { list: 'הרשימה שלי', products: 'כל המוצרים', promotions: 'מבצעים' },
+  total: 'הסל שלכם כאן',
+  missing: 'חסר כאן',
+  emptyList: 'הוסיפו מוצרים, ותראו כאן כמה הם עולים בסניף הזה.',
+  search: 'חיפוש בסניף',
+  allCategories: 'הכול',
+  noResults: 'לא מצאנו מוצר כזה בסניף',
+  noPromotions: 'לא פורסמו מבצעים בסניף הזה',
+  add: 'הוספה לרשימה: {{name}}',
+  listed: 'ברשימה: {{quantity}}',
+  gone: { title: 'הסניף כבר לא מופיע', message: 'הוא לא נכלל בעדכון המחירים האחרון.' },
+};

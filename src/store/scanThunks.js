@@ -1,0 +1,12 @@
+import { recordScan } from './historySlice.js';
+
+/** Adds `barcode` to the recent scans when it is a catalog product. */
+export function rememberScan(barcode) {
+  return async (dispatch, getState, { catalog, clock }) => {
+    const product = (await catalog.getProducts([barcode])).get(barcode);
+    if (product !== undefined) {
+      const scannedAt = new Date(clock.getNow()).toISOString();
+      dispatch(recordScan({ barcode, name: product.name, scannedAt }));
+    }
+  };
+}

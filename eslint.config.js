@@ -11,14 +11,42 @@ const PHONE_FILES = ['index.js', 'App.js', 'src/**/*.js', 'core/**/*.js'];
 const restrictImports = (target, from, message) => ({ target, from, message });
 
 const LAYER_ZONES = [
-  restrictImports('./core', ['./src', './geocoder', './functions', './catalog', './dev', './scripts'], 'core/ imports nothing else in the project.'),
-  restrictImports(['./src', './App.js', './index.js'], ['./geocoder', './functions', './catalog', './dev', './scripts'], 'The app imports only core/.'),
-  restrictImports('./geocoder', ['./src', './functions', './catalog', './dev'], 'geocoder/ imports only core/.'),
-  restrictImports('./functions', ['./src', './catalog', './dev'], 'functions/ imports only core/ and geocoder/.'),
-  restrictImports('./catalog', ['./src', './functions', './dev'], 'catalog/ imports only core/ and geocoder/.'),
+  restrictImports(
+    './core',
+    ['./src', './geocoder', './functions', './catalog', './dev', './scripts'],
+    'core/ imports nothing else in the project.',
+  ),
+  restrictImports(
+    ['./src', './App.js', './index.js'],
+    ['./geocoder', './functions', './catalog', './dev', './scripts'],
+    'The app imports only core/.',
+  ),
+  restrictImports(
+    './geocoder',
+    ['./src', './functions', './catalog', './dev'],
+    'geocoder/ imports only core/.',
+  ),
+  restrictImports(
+    './functions',
+    ['./src', './catalog', './dev'],
+    'functions/ imports only core/ and geocoder/.',
+  ),
+  restrictImports(
+    './catalog',
+    ['./src', './functions', './dev'],
+    'catalog/ imports only core/ and geocoder/.',
+  ),
   restrictImports('./scripts', './dev', 'Only tests import dev/.'),
-  restrictImports(['./App.js', './src/!(platform)/**/*', './dev/**/*'], './src/platform', 'Only index.js imports src/platform/.'),
-  restrictImports(['./src/screens', './src/components'], ['./src/database', './src/services'], 'Screens read the store and hooks, and dispatch actions.'),
+  restrictImports(
+    ['./App.js', './src/!(platform)/**/*', './dev/**/*'],
+    './src/platform',
+    'Only index.js imports src/platform/.',
+  ),
+  restrictImports(
+    ['./src/screens', './src/components'],
+    ['./src/database', './src/services'],
+    'Screens read the store and hooks, and dispatch actions.',
+  ),
 ];
 
 export default [
@@ -79,7 +107,11 @@ export default [
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react-native', importNames: ['Text', 'Alert'], message: 'Use AppText and Dialog.' },
+        {
+          name: 'react-native',
+          importNames: ['Text', 'Alert'],
+          message: 'Use AppText and Dialog.',
+        },
       ],
     },
   },

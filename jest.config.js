@@ -31,6 +31,8 @@ const NATIVE_PACKAGES = [
   'react-error-boundary',
   'immer',
   'standard-navigation',
+  'firebase',
+  '@firebase',
 ];
 
 const createIgnorePatterns = (packages) => [`node_modules/(?!(${packages.join('|')})/)`];
@@ -54,6 +56,7 @@ const nodeOptions = {
 const appOptions = {
   ...commonOptions,
   preset: '@react-native/jest-preset',
+  transform: { '\\.m?js$': 'babel-jest' },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupApp.js'],

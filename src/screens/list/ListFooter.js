@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { joinParts } from '../../../core/bidi.js';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Price } from '../../components/Price.js';
+import { PriceDateTag } from '../../components/PriceDateTag.js';
+import { Tag, TagRow } from '../../components/Tag.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { selectCheapestBranch } from '../../store/basketSelectors.js';
+import { selectCustomCount } from '../../store/listSelectors.js';
+import { createStyles, radii, spacing } from '../../theme/index.js';
+
+function CheapestTotal({ branchTotal: { branch, total, missingCount } }) {
+  const { t } = useTranslation();
+  const { formatBranchName } = useFormatters();
+  const customCount = useSelector(selectCustomCount);
+  return (
+    <>
+      <TagRow>
+        <Animated.View key={total} entering={FadeIn.duration(180)}>
+          <Price agorot={total} variant="title" isCompact />
+        </Animated.View>
+        {missingCount > 0 && (
+          <Tag tone="danger" label={t('basket.missingCount', { count: missingCount })} />
+        )}
+        {customCount > 0 && <Tag tone="warning" label={t('list.unpricedCount', { customCount })} />}
+      </TagRow>
+      <AppText variant="caption" color="textSecondary" numberOfLines={2} isCompact>
+        {joinParts(
+          formatBranchName(branch),
+          missingCount === 0 && t('basket.missingCount', { count: 0 }),
+        )}
+      </AppText>
+      <TagRow>
+        <PriceDateTag branch={branch} />
+      </TagRow>
+    </>
+  );
+}
+
+/** The total at the cheapest single branch. It gives way to the items while the shopper types. */
+export function ListFooter() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const branchTotal = useSelector(selectCheapestBranch);
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+
+  const compare = () => navigation.navigate('Basket');
+  return (
+    <View testID="list-footer" style={styles.footer}>
+      <View style={styles.summary}>
+        {branchTotal === null ? (
+          <AppText variant="label" color="textSecondary" isCompact>
+            {t('list.noTotal')}
+          </AppText>
+        ) : (
+          <CheapestTotal branchTotal={branchTotal} />
+        )}
+      </View>
+      {isLargeText ? (
+        <IconButton
+          variant="primary"
+          icon="podium-outline"
+          label={t('basket.title')}
+          onPress={compare}
+        />
+      ) : (
+        <Button
+          variant={branchTotal === null ? 'secondary' : 'primary'}
+          label={t('basket.title')}
+          onPress={compare}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: `0 -6px 16px ${colors.shadow}`,
+  },
+  summary: { flex: 1 },
+}));

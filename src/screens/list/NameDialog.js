@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { Dialog } from '../../components/Dialog.js';
+import { TextField } from '../../components/TextField.js';
+import { useNameField } from '../../hooks/useNameField.js';
+
+export function NameDialog({ title, label, initialName, maxLength, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const { fieldProps, submit } = useNameField({
+    initialName,
+    maxLength,
+    onSubmit: (name) => {
+      onSubmit(name);
+      onClose();
+    },
+  });
+  return (
+    <Dialog icon="create-outline" title={title} onClose={onClose}>
+      <TextField {...fieldProps} autoFocus selectTextOnFocus label={label} />
+      <Button label={t('list.saveName')} onPress={submit} />
+      <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectListedQuantity } from '../../store/listSelectors.js';
+import { addItemWithToast } from '../../store/listThunks.js';
+import { AddToListBar } from './AddToListBar.js';
+import { PriceSheet } from './PriceSheet.js';
+import { UnknownProductSheet } from './UnknownProductSheet.js';
+import { useProductOffers } from './useProductOffers.js';
+
+/**
+ * The panel for one barcode: its prices, or the reason there are none, with "Add to list".
+ * `onEditingChange` reports whether the shopper is typing or has changed the quantity.
+ */
+export function ProductPanel({ barcode, onClose, onEditingChange, hasBackdrop }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const result = useProductOffers(barcode);
+  const listedQuantity = useSelector((state) => selectListedQuantity(state, result?.barcode));
+  const [quantity, setQuantity] = useState(1);
+  const [isTyping, setIsTyping] = useState(false);
+
+  const isEditing = isTyping || quantity !== 1;
+  useEffect(() => {
+    onEditingChange?.(isEditing);
+    return () => onEditingChange?.(false);
+  }, [isEditing, onEditingChange]);
+
+  if (result === undefined) {
+    return null;
+  }
+
+  const { product, offers } = result;
+  const addToList = (entry) => {
+    dispatch(addItemWithToast({ ...entry, quantity }));
+    onClose();
+  };
+  const sheetProps = { quantity, hasBackdrop, onClose };
+
+  if (product === undefined) {
+    return (
+      <UnknownProductSheet
+        {...sheetProps}
+        barcode={result.barcode}
+        onQuantityChange={setQuantity}
+        onTypingChange={setIsTyping}
+        onAdd={(name) => addToList({ name })}
+      />
+    );
+  }
+
+  const listedKey = product.isWeighted ? 'product.listedWeight' : 'product.listedCount';
+  return (
+    <PriceSheet
+      {...sheetProps}
+      product={product}
+      offers={offers}
+      footer={
+        <AddToListBar
+          quantity={quantity}
+          isWeighted={product.isWeighted}
+          note={listedQuantity > 0 && t(listedKey, { quantity: listedQuantity })}
+          onQuantityChange={setQuantity}
+          onAdd={() => addToList({ product })}
+        />
+      }
+    />
+  );
+}

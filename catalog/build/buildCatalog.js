@@ -14,6 +14,7 @@ import {
 } from './builtCatalog.js';
 import { groupBy } from './collections.js';
 import { createTaskPool } from './createTaskPool.js';
+import { findFailedChainIds } from './failedChains.js';
 import { listFeedSeries, readFailedDownloads } from './files/listFeedFiles.js';
 import { createReport } from './report.js';
 
@@ -21,23 +22,6 @@ export const DEFAULT_MAX_AGE_DAYS = 14;
 
 function createChain({ id, name, nameEn, colour, chainType }) {
   return { id, name, nameEn, colour, chainType };
-}
-
-/** Chains whose last published prices should stay: the download failed, or no file was usable. */
-function findFailedChainIds({ failedDownloadIds, files, omissions, builtChainIds }) {
-  const faultyChainIds = [
-    ...files.filter(({ status }) => status === 'refused'),
-    ...omissions.filter(({ reason }) => ['unlisted', 'noFullPriceFile'].includes(reason)),
-  ].map(({ chainId }) => chainId);
-  return CHAINS.filter(({ id, parentFeed }) => {
-    const isListedIn = (ids) => ids.includes(id) || ids.includes(parentFeed?.chainId ?? id);
-    return (
-      isListedIn(failedDownloadIds) ||
-      (isListedIn(faultyChainIds) &&
-        !builtChainIds.includes(id) &&
-        !builtChainIds.includes(parentFeed?.chainId))
-    );
-  }).map(({ id }) => id);
 }
 
 async function assembleCatalog(options, pool) {
@@ -128,19 +112,22 @@ export async function buildCatalog({
   const stagingDirectory = await mkdtemp(join(outputDirectory, STAGING_DIRECTORY_PREFIX));
   const offersDirectory = await mkdtemp(join(outputDirectory, OFFERS_DIRECTORY_PREFIX));
   const pool = createTaskPool(onProgress);
+  let hasCatalog = false;
   try {
     const { catalog, report } = await assembleCatalog(
       { ...options, stagingDirectory, offersDirectory },
       pool,
     );
-    if (catalog.branches.length > 0) {
+    hasCatalog = catalog.branches.length > 0;
+    if (hasCatalog) {
       await commitBuiltCatalog(outputDirectory, catalog, report);
-    } else {
-      await rm(offersDirectory, { recursive: true });
     }
     return report;
   } finally {
     await pool.close();
     await rm(stagingDirectory, { recursive: true, force: true });
+    if (!hasCatalog) {
+      await rm(offersDirectory, { recursive: true });
+    }
   }
 }

@@ -22,6 +22,7 @@ const MAX_SAME_PRODUCT_PRICE_RATIO = 1.5;
 /** Dried fruit and deli salads are sold by weight under the bare name too, at higher prices. */
 const MAX_PRODUCE_PRICE = 5500;
 const MAX_PRODUCE_PRICE_RATIO = 3;
+const LOOSE_PATTERN = /תפזורת|משקל/;
 
 function isSharedCode(code) {
   return (
@@ -65,7 +66,8 @@ function matchProduce(items) {
 function findItemProduceId({ names }) {
   const [produceId, ...otherIds] = names.map(({ text }) => findProduceId(text));
   const isCertain =
-    !names.every(({ isTruncated }) => isTruncated) && otherIds.every((id) => id === produceId);
+    names.some(({ text, isTruncated }) => !isTruncated || LOOSE_PATTERN.test(text)) &&
+    otherIds.every((id) => id === produceId);
   return isCertain ? produceId : null;
 }
 

@@ -12,6 +12,8 @@ const PATTERN_SCORES = [
   { pattern: /[א-ת]/, score: 3 },
   { pattern: /\d (גרם|מ"ל|ק"ג|ליטר|יח)/, score: 0.4 },
   { pattern: /\d%/, score: 0.3 },
+  // Some chains strip the geresh, which changes the word.
+  { pattern: /[גזצ]'[א-ת]/, score: 0.3 },
   // Abbreviations, such as "מ.עשיר", and fragments
   { pattern: /[א-ת]\./, score: -1 },
   { pattern: / [א-ת]( |$)/, score: -0.7 },

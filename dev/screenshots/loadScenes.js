@@ -9,7 +9,8 @@ const SCENES_DIRECTORY = new URL('./scenes/', import.meta.url);
 export async function loadScenes(filters) {
   const scenes = [];
   const loadErrors = [];
-  for (const fileName of await readdir(SCENES_DIRECTORY)) {
+  const fileNames = (await readdir(SCENES_DIRECTORY)).filter((name) => name.endsWith('.js'));
+  for (const fileName of fileNames) {
     try {
       scenes.push(...(await import(new URL(fileName, SCENES_DIRECTORY))).scenes);
     } catch (error) {

@@ -1,6 +1,9 @@
-/** Creates the `sqlite` adapter on WebAssembly SQLite, whose files survive a reload. */
-export function createBrowserSqlite() {
-  const worker = new Worker(new URL('./sqliteWorker.js', import.meta.url), { type: 'module' });
+/** Creates the `sqlite` adapter on WebAssembly SQLite. `isPersistent` files survive a reload. */
+export function createBrowserSqlite({ isPersistent }) {
+  const worker = new Worker(new URL('./sqliteWorker.js', import.meta.url), {
+    type: 'module',
+    name: isPersistent ? 'persistent' : 'memory',
+  });
   let pendingCallCount = 0;
 
   async function callWorker(operation, ...args) {

@@ -15,19 +15,19 @@ const loadFonts = () => Promise.all([...document.fonts].map((font) => font.load(
 
 /**
  * Renders the app on fake adapters and resolves to the handles that control them.
- * `backend` is createEmulatorApp's argument, `deviceState` is createFakeDevice's, and
- * `databaseFiles` is a result of `sqlite.exportFiles()` to start from.
+ * `backend` is createEmulatorApp's argument and `deviceState` is createFakeDevice's. With
+ * `databaseFiles`, a result of `sqlite.exportFiles()`, the app runs on copies of them in memory.
  */
-async function startPhone({ backend, deviceState, textScale = 1, databaseFiles = [] }) {
+async function startPhone({ backend, deviceState, textScale = 1, databaseFiles }) {
   const webcam = createWebcam((codes) => controls.emitCodes(codes));
   const { adapters, controls } = createFakeDevice(deviceState, { CameraBackdrop: webcam.Backdrop });
-  const sqlite = createBrowserSqlite();
+  const sqlite = createBrowserSqlite({ isPersistent: databaseFiles === undefined });
   const firebaseApp = createEmulatorApp(backend);
 
   emulateOffline(controls);
   emulateNativeText(textScale);
   const pressBack = emulateBackButton();
-  await Promise.all([loadFonts(), sqlite.importFiles(databaseFiles)]);
+  await Promise.all([loadFonts(), sqlite.importFiles(databaseFiles ?? [])]);
 
   createRoot(document.getElementById('root')).render(
     <PhoneRoot

@@ -48,3 +48,8 @@ body > [style*='safe-area-inset-top'] {
   --start-side: right;
   --end-side: left;
 }
+
+/* A layer of its own, so that animations above the camera do not repaint its gradients. */
+[data-testid='fake-camera'] {
+  will-change: transform;
+}

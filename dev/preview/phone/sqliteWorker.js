@@ -1,62 +1,51 @@
-// Runs SQLite off the main thread, as the phone does, on files in the origin's private file system.
+// Runs SQLite off the main thread, as the phone does. The worker's name selects the storage.
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
-
-// Each database takes a second file for its journal.
-const MAX_FILE_COUNT = 16;
-
-const databases = new Map();
-
-/** The files allow one worker at a time, so wait for the previous page's worker to end. */
-function acquireFileLock() {
-  return new Promise((resolve) => {
-    navigator.locks.request('salsala-sqlite', () => {
-      resolve();
-      return new Promise(() => {});
-    });
-  });
-}
-
-async function openFilePool() {
-  const [sqlite3] = await Promise.all([initializeSqlite(), acquireFileLock()]);
-  return sqlite3.installOpfsSAHPoolVfs({ initialCapacity: MAX_FILE_COUNT });
-}
+import { openMemoryStorage, openPersistentStorage } from './sqliteStorage.js';
 
 function executeSql(database, sql, params = []) {
   return database.exec({ sql, bind: params, rowMode: 'object', returnValue: 'resultRows' });
 }
 
-const operations = {
-  open(pool, handle, path) {
-    databases.set(handle, new pool.OpfsSAHPoolDb(path));
-  },
-  execute: (pool, handle, sql, params) => executeSql(databases.get(handle), sql, params),
-  executeBatch(pool, handle, statements) {
-    databases.get(handle).transaction((database) => {
-      statements.forEach(([sql, params]) => executeSql(database, sql, params));
-    });
-  },
-  close(pool, handle) {
-    databases.get(handle).close();
-  },
-  remove(pool, path) {
-    ['', '-journal', '-wal'].forEach((suffix) => pool.unlink(path + suffix));
-  },
-  removeAll(pool) {
-    databases.forEach((database) => database.close());
-    pool.getFileNames().forEach((path) => pool.unlink(path));
-  },
-  exportFiles: (pool) =>
-    pool.getFileNames().map((path) => ({ path, bytes: pool.exportFile(path) })),
-  importFiles(pool, files) {
-    files.forEach(({ path, bytes }) => pool.importDb(path, bytes));
-  },
-};
+async function createOperations() {
+  const sqlite3 = await initializeSqlite();
+  const openStorage = self.name === 'persistent' ? openPersistentStorage : openMemoryStorage;
+  const storage = await openStorage(sqlite3);
+  const databases = new Map();
 
-const poolPromise = openFilePool();
+  function exportFile(path) {
+    const database = storage.openDatabase(path);
+    const bytes = sqlite3.capi.sqlite3_js_db_export(database);
+    database.close();
+    return { path, bytes };
+  }
+
+  return {
+    open(handle, path) {
+      databases.set(handle, storage.openDatabase(path));
+    },
+    execute: (handle, sql, params) => executeSql(databases.get(handle), sql, params),
+    executeBatch(handle, statements) {
+      databases.get(handle).transaction((database) => {
+        statements.forEach(([sql, params]) => executeSql(database, sql, params));
+      });
+    },
+    close: (handle) => databases.get(handle).close(),
+    remove: storage.removeDatabase,
+    removeAll() {
+      databases.forEach((database) => database.close());
+      storage.listPaths().forEach(storage.removeDatabase);
+    },
+    exportFiles: () => storage.listPaths().map(exportFile),
+    importFiles: (files) => files.forEach(({ path, bytes }) => storage.writeFile(path, bytes)),
+  };
+}
+
+const operationsPromise = createOperations();
 
 self.onmessage = async ({ data: { operation, args }, ports: [replyPort] }) => {
   try {
-    replyPort.postMessage({ result: operations[operation](await poolPromise, ...args) });
+    const operations = await operationsPromise;
+    replyPort.postMessage({ result: operations[operation](...args) });
   } catch (error) {
     replyPort.postMessage({ errorMessage: error.message });
   }

@@ -1,4 +1,4 @@
-import { transformAsync } from '@babel/core';
+import { transformAsync, version as babelVersion } from '@babel/core';
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
@@ -23,9 +23,11 @@ const BABEL_OPTIONS = {
 
 const hashValues = (...values) => createHash('sha1').update(JSON.stringify(values)).digest('hex');
 
+const { dependencies } = JSON.parse(readFileSync(path.join(PROJECT_ROOT, 'package.json'), 'utf8'));
 const toolchainHash = hashValues(
   BABEL_OPTIONS,
-  readFileSync(path.join(PROJECT_ROOT, 'package.json'), 'utf8'),
+  babelVersion,
+  dependencies['react-native-worklets'],
 );
 
 async function transformWithCache(source, filename) {

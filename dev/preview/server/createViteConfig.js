@@ -33,6 +33,8 @@ export function createViteConfig(settings) {
     clearScreen: false,
     plugins: [createBabelPlugin()],
     define: { ...GLOBALS, 'import.meta.env.PREVIEW_SETTINGS': JSON.stringify(settings) },
+    // As in Metro, a default import of a CommonJS module honours its `__esModule` flag.
+    legacy: { inconsistentCjsInterop: true },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,

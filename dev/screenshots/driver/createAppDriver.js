@@ -54,7 +54,14 @@ export async function createAppDriver({ page, language, backend }) {
   const settleAfter =
     (action) =>
     async (...args) => {
-      await action(...args);
+      try {
+        await action(...args);
+      } catch (error) {
+        // Playwright's message spells out the locator, which buries the target's name.
+        const [summary] = error.message.split('\n');
+        const reason = /intercepts pointer events/.test(error.message) ? ' It is covered.' : '';
+        throw new Error(`${summary} Target: ${args[0]}.${reason}`, { cause: error });
+      }
       await waitUntilSettled(page);
     };
 

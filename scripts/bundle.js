@@ -36,13 +36,19 @@ function runReactNative(args) {
   return runCommand(process.execPath, [cliPath, ...args]);
 }
 
+/** Returns the name that codegen generates files for, unless the library ships them itself. */
+function readCodegenName(libraryDirectory) {
+  const { codegenConfig } = readJson(join(libraryDirectory, 'package.json'));
+  return codegenConfig?.includesGeneratedCode ? undefined : codegenConfig?.name;
+}
+
 /** Returns the libraries with native code, each with the platforms that autolinking links it on. */
 function readNativeLibraries() {
   const { dependencies } = JSON.parse(runReactNative(['config']));
   return Object.values(dependencies).map(({ name, root, platforms }) => ({
     name,
     linkedPlatforms: PLATFORMS.filter((platform) => platforms[platform]),
-    codegenName: readJson(join(root, 'package.json')).codegenConfig?.name,
+    codegenName: readCodegenName(root),
   }));
 }
 

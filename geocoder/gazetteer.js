@@ -1,57 +1,29 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { gunzipSync, gzipSync } from 'node:zlib';
-import { getLocalityNames } from '../core/localities/aliases.js';
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
-import { createFeatureEntries } from './featureNames.js';
+import { readGazetteerFile } from './gazetteerFile.js';
+import { createFeatureEntries, createLocalityEntries } from './nameEntries.js';
 import { createNameIndex } from './nameIndex.js';
 
-const FILE_NAME = 'gazetteer.json.gz';
-
-// A function, because a bundle that passes its own directory may have no `import.meta.url`.
-const getDefaultDirectory = () => path.join(path.dirname(fileURLToPath(import.meta.url)), 'data');
-
-/** Writes `buildGazetteer`'s result to `dataDirectory`. */
-export function writeGazetteer(localities, dataDirectory = getDefaultDirectory()) {
-  const json = JSON.stringify(localities);
-  writeFileSync(path.join(dataDirectory, FILE_NAME), gzipSync(json, { level: 9 }));
-}
-
-function indexLocalitiesByFeatureKey(localities) {
-  const localitiesByKey = new Map();
-  for (const locality of localities) {
-    for (const { names, aliases } of locality.features) {
-      for (const key of [...names, ...aliases].map(createNameKey)) {
-        if (!localitiesByKey.get(key)?.push(locality)) {
-          localitiesByKey.set(key, [locality]);
-        }
-      }
-    }
-  }
-  return localitiesByKey;
-}
-
-/** Reads the gazetteer in `dataDirectory` and returns its look-up tables. */
-export function readGazetteer(dataDirectory = getDefaultDirectory()) {
-  const localities = JSON.parse(gunzipSync(readFileSync(path.join(dataDirectory, FILE_NAME))));
-  const localitiesByFeatureKey = indexLocalitiesByFeatureKey(localities);
+/**
+ * Returns the look-up tables of the gazetteer in `dataDirectory`. A feature is a street, or a site
+ * such as a mall, an industrial zone or a neighbourhood.
+ */
+export function openGazetteer(dataDirectory) {
+  const { localities, codesByFeatureKey, readFeatures } = readGazetteerFile(dataDirectory);
+  const localitiesByCode = new Map(localities.map((locality) => [locality.code, locality]));
   const featureIndexes = new Map();
-  const getFeatureIndex = (locality) => {
+
+  function getFeatureIndex(locality) {
     if (!featureIndexes.has(locality)) {
-      featureIndexes.set(locality, createNameIndex(createFeatureEntries(locality.features)));
+      featureIndexes.set(locality, createNameIndex(createFeatureEntries(readFeatures(locality))));
     }
     return featureIndexes.get(locality);
-  };
-  return {
-    localities,
-    localitiesByCode: new Map(localities.map((locality) => [locality.code, locality])),
-    localityIndex: createNameIndex(
-      localities.flatMap((locality) =>
-        [...getLocalityNames(locality), ...locality.aliases].map((name) => ({ name, locality })),
-      ),
-    ),
-    getFeatureIndex,
-    findLocalitiesWithFeature: (name) => localitiesByFeatureKey.get(createNameKey(name)) ?? [],
-  };
+  }
+
+  function findLocalitiesWithFeature(name) {
+    const codes = codesByFeatureKey.get(createNameKey(name)) ?? [];
+    return codes.map((code) => localitiesByCode.get(code));
+  }
+
+  const localityIndex = createNameIndex(createLocalityEntries(localities));
+  return { localitiesByCode, localityIndex, getFeatureIndex, findLocalitiesWithFeature };
 }

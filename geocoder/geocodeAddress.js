@@ -1,69 +1,65 @@
 import { isForeignPlace } from './foreignPlaces.js';
-import { interpretAddress, isExactMatch } from './interpretAddress.js';
-import { locateMatches } from './locate.js';
-import { matchNationwide } from './matchNationwide.js';
-import { listUnmatchedTokens, parseAddress } from './parseAddress.js';
+import { interpretAddress } from './interpretAddress.js';
+import { isLocated, locateMatches } from './locateMatches.js';
+import { isCity } from './matchLocalities.js';
+import { findSinglePlace, matchNationwide, MAX_CANDIDATE_COUNT } from './matchNationwide.js';
+import { isExactMatch } from './nameEntries.js';
+import { hasNumber, hasSeveralWords, parseAddress } from './parseAddress.js';
 import { INVALID_ADDRESS_MESSAGE, isValidAddress } from './validateAddress.js';
-import { isNumber } from './vocabulary.js';
 
-const MAX_CANDIDATE_COUNT = 8;
-
-function createAnswer(locality, featureMatches, hasStreetText) {
+function createAnswer(locality, featureMatches) {
   const { lat, lng, precision, feature, houseNumber } = locateMatches(locality, featureMatches);
   const formatLabel = (featureName, localityName) =>
-    feature
-      ? `${[featureName, houseNumber].filter(Boolean).join(' ')}, ${localityName}`
-      : localityName;
+    [[featureName, houseNumber].filter(Boolean).join(' '), localityName].filter(Boolean).join(', ');
   return {
     lat,
     lng,
     label: formatLabel(feature?.name, locality.name),
     labelEn: formatLabel(feature?.nameEn ?? feature?.name, locality.nameEn),
     precision,
-    isStreetUnmatched: !feature && hasStreetText,
+    isStreetUnmatched: !feature,
   };
 }
 
-function answerReading(tokens, { localityMatch, featureMatches }) {
-  const hasStreetText = listUnmatchedTokens(tokens, [localityMatch.span]).length > 0;
-  return createAnswer(localityMatch.locality, featureMatches, hasStreetText);
+function answerReading(gazetteer, { localityMatch, featureMatches }) {
+  const { locality, span, isAlone } = localityMatch;
+  if (featureMatches.some(isLocated)) {
+    return createAnswer(locality, featureMatches);
+  }
+  // "יפו" names Tel Aviv-Yafo, and a point far from its centre.
+  const district = gazetteer
+    .getFeatureIndex(locality)
+    .findExact(span.name)
+    .find(({ entry }) => entry.feature.isDistrict);
+  const answer = createAnswer(locality, district ? [{ feature: district.entry.feature }] : []);
+  return { ...answer, precision: 'locality', isStreetUnmatched: !isAlone };
 }
 
-/** Answers an address that is only the name of a street or site, found in `results`. */
-function answerWithoutLocality(tokens, results, reading) {
-  const candidates = results.map(({ locality, match }) => createAnswer(locality, [match], true));
-  // "נהלל 5" is a house in the village, or on a street named after it.
-  if (
-    reading &&
-    isExactMatch(reading.localityMatch) &&
-    isLocalityAlone(reading) &&
-    !reading.localityMatch.hasStreetType
-  ) {
-    return {
-      notFound: true,
-      candidates: [answerReading(tokens, reading), ...candidates].slice(0, MAX_CANDIDATE_COUNT),
-    };
-  }
+/** Answers an address that is only the name of the streets or sites in `results`. */
+function answerWithoutLocality(gazetteer, results, reading) {
   const [{ match }] = results;
-  const isSpecific = match.houseNumber !== null || match.span.end - match.span.start > 1;
-  if (isForeignPlace(match.span.name) && match.houseNumber === null) {
+  const candidates = results.map((result) => createAnswer(result.locality, [result.match]));
+  // "נהלל 5" is a house in the village, or on a street that is named after it.
+  if (reading?.localityMatch.isAlone && isExactMatch(reading.localityMatch)) {
+    const allCandidates = [answerReading(gazetteer, reading), ...candidates];
+    return { notFound: true, candidates: allCandidates.slice(0, MAX_CANDIDATE_COUNT) };
+  }
+  if (match.houseNumber === null && isForeignPlace(match.span.name)) {
     return { notFound: true };
   }
-  const isCertain = results.length === 1 && isSpecific && !candidates[0].isStreetUnmatched;
+  const isSpecific = match.houseNumber !== null || hasSeveralWords(match.span);
+  const namedLocality = reading?.localityMatch.locality;
+  const hasAnotherCity =
+    namedLocality && isCity(namedLocality) && namedLocality !== results[0].locality;
+  const isCertain =
+    isSpecific && !hasAnotherCity && !match.isGeneric && findSinglePlace(results) !== undefined;
   return isCertain ? candidates[0] : { notFound: true, candidates };
 }
 
-const isLocalityAlone = ({ localityMatch }) => localityMatch.isFirst && localityMatch.isLast;
-
 /** True when the address is exactly a locality's name, whatever streets share that name. */
-function isPlainLocality(tokens, reading) {
-  const { localityMatch } = reading;
-  const hasNumber = tokens.some((token) => isNumber(token.word));
-  return (
-    isLocalityAlone(reading) &&
-    isExactMatch(localityMatch) &&
-    (localityMatch.hasLocalityPrefix || !hasNumber)
-  );
+function isPlainLocality(tokens, { localityMatch }) {
+  const { isAlone, hasLocalityPrefix } = localityMatch;
+  return isAlone && isExactMatch(localityMatch) && (hasLocalityPrefix || !hasNumber(tokens));
 }
 
 /**
@@ -77,12 +73,12 @@ export function geocodeAddress(gazetteer, address) {
   const tokens = parseAddress(address);
   const reading = interpretAddress(gazetteer, tokens);
   if (reading && isPlainLocality(tokens, reading)) {
-    return answerReading(tokens, reading);
+    return answerReading(gazetteer, reading);
   }
   // "יגאל אלון 57" is a street, although אלון is a locality.
-  const results = matchNationwide(gazetteer, tokens, MAX_CANDIDATE_COUNT);
+  const results = matchNationwide(gazetteer, tokens);
   if (results.length > 0) {
-    return answerWithoutLocality(tokens, results, reading);
+    return answerWithoutLocality(gazetteer, results, reading);
   }
-  return reading ? answerReading(tokens, reading) : { notFound: true };
+  return reading ? answerReading(gazetteer, reading) : { notFound: true };
 }

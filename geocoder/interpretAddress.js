@@ -1,35 +1,80 @@
-import { findMinimum } from '../core/localities/plane.js';
+import { distance } from 'fastest-levenshtein';
+import { findMinimum } from '../core/localities/findMinimum.js';
+import { createNameKey } from '../core/localities/tokenizeAddress.js';
 import { isForeignPlace } from './foreignPlaces.js';
 import { matchFeatures } from './matchFeatures.js';
 import { isCity, matchLocalities } from './matchLocalities.js';
-import { getNeighbors, isOverlapping, listSpans } from './parseAddress.js';
-import { isNumber, isTypeWord } from './vocabulary.js';
+import { createLocalityEntries, isExactMatch } from './nameEntries.js';
+import {
+  getNeighbors,
+  hasNumber,
+  hasSeveralWords,
+  isOverlapping,
+  listSpans,
+} from './parseAddress.js';
+import { isLatin, isNumber, isTypeWord } from './vocabulary.js';
 
-const MAX_LOCALITY_READING_COUNT = 6;
-const MAX_EXACT_COST = 0.05;
-const MIN_INEXACT_CITY_LETTER_COUNT = 4;
-const MIN_INEXACT_VILLAGE_LETTER_COUNT = 6;
+const MAX_READING_COUNT = 6;
+const FEATURE_SCORE_WEIGHT = 0.8;
+const MIN_HEBREW_LETTER_COUNTS = { city: 4, village: 6 };
+const MIN_LATIN_LETTER_COUNTS = { city: 5, village: 7 };
+const MIN_CONFIRMED_LETTER_COUNT = 3;
+const MAX_LATIN_EDIT_RATIO = 0.23;
 const MIN_UNMISTAKABLE_LETTER_COUNT = 8;
 
-export const isExactMatch = (match) => match.cost <= MAX_EXACT_COST;
-
-/** True when the address names a place abroad other than as one of its streets. */
-function namesForeignPlace(tokens, { localityMatch, featureMatches }) {
-  const matchedSpans = [localityMatch, ...featureMatches]
-    .filter((match) => isExactMatch(match) || match !== localityMatch)
+/** True when a place abroad follows the locality, or is what was misread as the locality. */
+function hasForeignPlace(tokens, { localityMatch, featureMatches }) {
+  const explainedSpans = [localityMatch, ...featureMatches.slice(0, 1)]
+    .filter((match) => isExactMatch(match) || Number.isInteger(match.houseNumber))
     .map((match) => match.span);
   return listSpans(tokens).some((span) => {
     const { previous, next } = getNeighbors(tokens, span);
     const isStreet = isTypeWord(previous?.word) || isTypeWord(next?.word) || isNumber(next?.word);
-    const isPartOfName =
-      previous?.isSignificant &&
-      !isOverlapping({ start: previous.index, end: span.start }, localityMatch.span);
+    const isTrailing = span.start >= localityMatch.span.end && !isStreet && !next?.isSignificant;
     return (
-      !matchedSpans.some((matchedSpan) => isOverlapping(span, matchedSpan)) &&
-      (isOverlapping(span, localityMatch.span) || !(isStreet || isPartOfName)) &&
+      (isTrailing || isOverlapping(span, localityMatch.span)) &&
+      !explainedSpans.some((explainedSpan) => isOverlapping(span, explainedSpan)) &&
       isForeignPlace(span.name)
     );
   });
+}
+
+/** True when an inexact spelling is unlikely to be another word. */
+function isCloseEnough({ locality, span }) {
+  const minLetterCounts = isLatin(span.name) ? MIN_LATIN_LETTER_COUNTS : MIN_HEBREW_LETTER_COUNTS;
+  if (span.letterCount < minLetterCounts[isCity(locality) ? 'city' : 'village']) {
+    return false;
+  }
+  // Hebrew omits vowels, so many English words could transliterate a name: "screen" for זכרון.
+  const isSimilar = ({ name }) =>
+    Math.min(distance(span.name, name), distance(createNameKey(span.name), createNameKey(name))) <=
+    span.letterCount * MAX_LATIN_EDIT_RATIO;
+  return !isLatin(span.name) || createLocalityEntries([locality]).some(isSimilar);
+}
+
+/** True when the locality's name is written as a street: "רחוב ירושלים", "ירושלים 5, ברלין". */
+function isWrittenAsStreet(tokens, { span, hasStreetType, hasHouseNumber, isLast }) {
+  const isStreetAfterNumber =
+    hasHouseNumber && getNeighbors(tokens, { start: span.start, end: span.end + 1 }).next;
+  return hasStreetType || (hasHouseNumber && !isLast && !isStreetAfterNumber);
+}
+
+function isCredibleWithoutStreet(tokens, localityMatch) {
+  const { locality, span, isAlone, isAtEdge, isOwnSegment, hasLocalityPrefix } = localityMatch;
+  if (isTypeWord(span.name) && !isCity(locality) && !hasLocalityPrefix) {
+    return false;
+  }
+  if (localityMatch.hasHouseNumber && !localityMatch.isLast) {
+    return false;
+  }
+  if (isExactMatch(localityMatch)) {
+    const isUnmistakable = isCity(locality) || hasSeveralWords(span);
+    return isOwnSegment || hasLocalityPrefix || (isAtEdge && (isUnmistakable || hasNumber(tokens)));
+  }
+
+  const isUnmistakable = isCity(locality) || span.letterCount >= MIN_UNMISTAKABLE_LETTER_COUNT;
+  const hasAddressForm = isOwnSegment || (isAtEdge && hasNumber(tokens));
+  return isCloseEnough(localityMatch) && (isAlone || (isUnmistakable && hasAddressForm));
 }
 
 /**
@@ -37,52 +82,34 @@ function namesForeignPlace(tokens, { localityMatch, featureMatches }) {
  * common word, and almost any short word is one letter away from some village.
  */
 function isCredible(tokens, { localityMatch, featureMatches: [featureMatch] }) {
-  const { locality, span, isFirst, isLast, isOwnSegment } = localityMatch;
-  const isExact = isExactMatch(localityMatch);
-  const isAlone = isFirst && isLast;
-  const isDelimited = isFirst || isLast || isOwnSegment;
-
-  if (featureMatch?.isComplete && (isExact || isExactMatch(featureMatch))) {
-    return isExact || (isDelimited && span.letterCount >= MIN_INEXACT_CITY_LETTER_COUNT);
-  }
-  if (localityMatch.hasStreetType || (localityMatch.hasHouseNumber && !isAlone && !isLast)) {
+  const { span, isAtEdge } = localityMatch;
+  if (isWrittenAsStreet(tokens, localityMatch)) {
     return false;
   }
-  if (!isExact) {
-    const minLetterCount = isCity(locality)
-      ? MIN_INEXACT_CITY_LETTER_COUNT
-      : MIN_INEXACT_VILLAGE_LETTER_COUNT;
-    const isNotable = isCity(locality) || span.letterCount >= MIN_UNMISTAKABLE_LETTER_COUNT;
-    const hasAddressForm = isOwnSegment || tokens.some((token) => isNumber(token.word));
-    return (
-      span.letterCount >= minLetterCount &&
-      (isAlone || (isDelimited && hasAddressForm && isNotable))
-    );
+  if (!featureMatch?.isComplete) {
+    return isCredibleWithoutStreet(tokens, localityMatch);
   }
-  const hasNumber = tokens.some((token) => isNumber(token.word));
-  const isUnmistakable = isCity(locality) || span.end - span.start > 1;
-  return (
-    isOwnSegment ||
-    localityMatch.hasLocalityPrefix ||
-    (isDelimited && (isUnmistakable || hasNumber))
-  );
+  const isConfirmedByStreet = isExactMatch(localityMatch)
+    ? isExactMatch(featureMatch) || isAtEdge
+    : isExactMatch(featureMatch) && isAtEdge && span.letterCount >= MIN_CONFIRMED_LETTER_COUNT;
+  return isConfirmedByStreet || isCredibleWithoutStreet(tokens, localityMatch);
 }
+
+const scoreReading = ({ localityMatch, featureMatches }) =>
+  localityMatch.score + (featureMatches[0]?.score ?? 0) * FEATURE_SCORE_WEIGHT;
 
 /**
  * Returns the best credible reading of `tokens` as a locality with its streets and sites:
  * `{ localityMatch, featureMatches }`, or undefined.
  */
 export function interpretAddress(gazetteer, tokens) {
-  const readings = matchLocalities(tokens, gazetteer.localityIndex)
-    .slice(0, MAX_LOCALITY_READING_COUNT)
-    .map((localityMatch) => {
-      const featureIndex = gazetteer.getFeatureIndex(localityMatch.locality);
-      const featureMatches = matchFeatures(tokens, featureIndex, localityMatch.span);
-      return { localityMatch, featureMatches };
-    })
+  const readings = matchLocalities(gazetteer, tokens)
+    .slice(0, MAX_READING_COUNT)
+    .map((localityMatch) => ({
+      localityMatch,
+      featureMatches: matchFeatures(gazetteer, tokens, localityMatch),
+    }))
     .filter((reading) => isCredible(tokens, reading));
-  const getScore = ({ localityMatch, featureMatches }) =>
-    localityMatch.score + (featureMatches[0]?.score ?? 0) / 2;
-  const bestReading = findMinimum(readings, (reading) => -getScore(reading));
-  return bestReading && !namesForeignPlace(tokens, bestReading) ? bestReading : undefined;
+  const bestReading = findMinimum(readings, (reading) => -scoreReading(reading));
+  return bestReading && !hasForeignPlace(tokens, bestReading) ? bestReading : undefined;
 }

@@ -1,4 +1,5 @@
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
+import { groupBy } from '../core/pack/collections.js';
 import { createPhoneticKey, isOneEditApart } from './spelling.js';
 import { createConsonantKey, getTransliterationCost } from './transliteration.js';
 import { isLatin } from './vocabulary.js';
@@ -13,19 +14,11 @@ const MAX_ALIGNMENT_COST = 1;
 const MIN_INEXACT_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 
-/** Groups `items` by `getKey(item)`. */
-export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return groups;
+/** Groups `entries` into arrays without spare capacity, which would triple the table's memory. */
+function createTable(entries, getKey) {
+  const table = groupBy(entries, getKey);
+  table.forEach((group, key) => table.set(key, group.slice()));
+  return table;
 }
 
 /**
@@ -36,18 +29,19 @@ export function createNameIndex(entries) {
   let entriesByKey;
   let entriesByPhoneticKey;
   let entriesByConsonantKey;
-  let keysByLength;
+  let keysByStart;
+  let keysByEnd;
 
   const createMatches = (matchedEntries = [], spellingCost) =>
     matchedEntries.map((entry) => ({ entry, spellingCost }));
 
   function findExact(name) {
-    entriesByKey ??= groupBy(entries, (entry) => createNameKey(entry.name));
+    entriesByKey ??= createTable(entries, (entry) => createNameKey(entry.name));
     return createMatches(entriesByKey.get(createNameKey(name)), 0);
   }
 
   function findPhonetic(name) {
-    entriesByPhoneticKey ??= groupBy(entries, (entry) => createPhoneticKey(entry.name));
+    entriesByPhoneticKey ??= createTable(entries, (entry) => createPhoneticKey(entry.name));
     const phoneticKey = createPhoneticKey(name);
     const letterCount = createNameKey(name).length;
     // Two or three consonants are shared by unrelated names, unless the rest is nearly the same.
@@ -61,26 +55,23 @@ export function createNameIndex(entries) {
 
   function findTypos(name) {
     const key = createNameKey(name);
-    if (key.length < MIN_TYPO_LENGTH) {
-      return [];
-    }
-    keysByLength ??= groupBy(entriesByKey.keys(), (indexedKey) => indexedKey.length);
+    keysByStart ??= groupBy(entriesByKey.keys(), (other) => other[0] + other.length);
+    keysByEnd ??= groupBy(entriesByKey.keys(), (other) => other.at(-1) + other.length);
     // One edit leaves the first or the last letter of a key unchanged.
-    const [firstLetter, lastLetter] = [key[0], key.at(-1)];
-    const isTypo = (indexedKey) =>
-      (indexedKey[0] === firstLetter || indexedKey.endsWith(lastLetter)) &&
-      isOneEditApart(key, indexedKey);
-    return [key.length - 1, key.length, key.length + 1]
+    const similarKeys = [key.length - 1, key.length, key.length + 1]
       .filter((length) => length >= MIN_TYPO_LENGTH)
-      .flatMap((length) => keysByLength.get(length)?.filter(isTypo) ?? [])
-      .flatMap((indexedKey) => createMatches(entriesByKey.get(indexedKey), TYPO_COST));
+      .flatMap((length) => [keysByStart.get(key[0] + length), keysByEnd.get(key.at(-1) + length)])
+      .flatMap((keys = []) => keys.filter((other) => isOneEditApart(key, other)));
+    return [...new Set(similarKeys)].flatMap((other) =>
+      createMatches(entriesByKey.get(other), TYPO_COST),
+    );
   }
 
   function findTransliterations(name) {
     if (!isLatin(name) || name.length < MIN_INEXACT_LENGTH) {
       return [];
     }
-    entriesByConsonantKey ??= groupBy(
+    entriesByConsonantKey ??= createTable(
       entries.filter((entry) => !isLatin(entry.name)),
       (entry) => createConsonantKey(entry.name),
     );

@@ -1,61 +1,79 @@
 import { tokenizeAddress } from '../core/localities/tokenizeAddress.js';
 import {
-  COUNTRY_WORDS,
   FILLER_WORDS,
   isNumber,
   isTypeWord,
   LOCALITY_PREFIXES,
+  STREET_PREFIXES,
   TITLES,
   UNIT_WORDS,
 } from './vocabulary.js';
 
-const MAX_NAME_WORD_COUNT = 6;
-const MAX_STREET_NUMBER_DIGITS = 4;
+const MAX_NAME_WORD_COUNT = 5;
+const MIN_POSTCODE_DIGIT_COUNT = 5;
 const MAX_HOUSE_NUMBER = 999;
 
-const isUnitValue = (token) => token && (isNumber(token.word) || token.word.length === 1);
+const isSameSegment = (first, second) =>
+  first !== undefined && first.segmentIndex === second?.segmentIndex;
+
+const isUnitValue = (token) =>
+  token !== undefined && (isNumber(token.word) || token.word.length === 1);
+
+/** True for the letter of "12א", and for the second number of "12/4" or "12-14". */
+function isNumberSuffix(previous, token) {
+  const maxGap = isNumber(token.word) ? 1 : 0;
+  return (
+    isNumber(previous?.word) &&
+    isUnitValue(token) &&
+    isSameSegment(previous, token) &&
+    token.start - previous.end <= maxGap
+  );
+}
 
 /** True when the token at `index` belongs to an apartment, a floor or a postcode. */
-function isUnitToken(tokens, index) {
-  const { word } = tokens[index];
+function isUnitToken(token, index, tokens) {
   const previous = tokens[index - 1];
   return (
-    (isNumber(word) && word.length > MAX_STREET_NUMBER_DIGITS) ||
-    (UNIT_WORDS.has(word) && isUnitValue(tokens[index + 1])) ||
-    (UNIT_WORDS.has(previous?.word) && isUnitValue(tokens[index])) ||
-    // The letter of "12א", and the second number of "12/4" or "12-14".
-    (isNumber(previous?.word) && isUnitValue(tokens[index]) && isAttached(previous, tokens[index]))
+    (isNumber(token.word) && token.word.length >= MIN_POSTCODE_DIGIT_COUNT) ||
+    (UNIT_WORDS.has(token.word) && isUnitValue(tokens[index + 1])) ||
+    (UNIT_WORDS.has(previous?.word) && isUnitValue(token)) ||
+    // "רחוב 7090 12" is house 12 of a numbered street.
+    (isNumberSuffix(previous, token) && !isTypeWord(tokens[index - 2]?.word))
   );
 }
 
-function isAttached(previous, token) {
-  const isSameSegment = previous.segmentIndex === token.segmentIndex;
-  return (
-    token.start === previous.end ||
-    (isSameSegment && isNumber(token.word) && token.start === previous.end + 1)
-  );
+function isNameWord(word) {
+  const isFunctionWord = [FILLER_WORDS, LOCALITY_PREFIXES, TITLES].some((set) => set.has(word));
+  return word.length > 1 && !isNumber(word) && !isTypeWord(word) && !isFunctionWord;
 }
 
-/** True when `word` could be part of a name, so that a match which leaves it out is less sure. */
-function isSignificantWord(word) {
-  const isFunctionWord =
-    isTypeWord(word) ||
-    [FILLER_WORDS, TITLES, LOCALITY_PREFIXES, COUNTRY_WORDS, UNIT_WORDS].some((set) =>
-      set.has(word),
-    );
-  return word.length > 1 && !isNumber(word) && !isFunctionWord;
+const isLetter = (word) => word.length === 1 && !isNumber(word);
+
+/** True when a match that leaves out the token at `index` is less certain for it. */
+function isSignificantToken(tokens, index) {
+  const { word } = tokens[index];
+  const { previous, next } = getNeighbors(tokens, { start: index, end: index + 1 });
+  const hasNeighbor = (predicate) =>
+    [previous, next].some((token) => token && predicate(token.word));
+  // A title without a person is the name itself: "שדרות הנשיא 127".
+  const isLoneTitle = TITLES.has(word) && !hasNeighbor(isNameWord);
+  // So is a street prefix without a street: "הרצל 5 שדרות".
+  const isLonePrefix = STREET_PREFIXES.has(word) && !next;
+  const isStreetNumber = isNumber(word) && STREET_PREFIXES.has(previous?.word);
+  const isInitial = isLetter(word) && hasNeighbor(isLetter);
+  return isNameWord(word) || isLoneTitle || isLonePrefix || isStreetNumber || isInitial;
 }
 
-/** Returns the tokens of `text` that bear on its location, each with `index` and `isSignificant`. */
+/** Returns the tokens of `text` that bear on its location, with `index` and `isSignificant`. */
 export function parseAddress(text) {
-  return tokenizeAddress(text)
-    .filter((token, index, tokens) => !isUnitToken(tokens, index))
-    .map((token, index) => ({ ...token, index, isSignificant: isSignificantWord(token.word) }));
+  const allTokens = tokenizeAddress(text);
+  const tokens = allTokens.filter((token, index) => !isUnitToken(token, index, allTokens));
+  return tokens.map((token, index) => ({
+    ...token,
+    index,
+    isSignificant: isSignificantToken(tokens, index),
+  }));
 }
-
-/** True when both tokens exist and no comma separates them. */
-export const isSameSegment = (first, second) =>
-  first !== undefined && first.segmentIndex === second?.segmentIndex;
 
 /**
  * Returns every run of tokens that could be one name, as `{ start, end, name, letterCount }`.
@@ -65,7 +83,7 @@ export function listSpans(tokens) {
   return tokens.flatMap((firstToken, start) => {
     const words = tokens
       .slice(start, start + MAX_NAME_WORD_COUNT)
-      .filter((token) => isSameSegment(firstToken, token))
+      .filter((token) => token.partIndex === firstToken.partIndex)
       .map((token) => token.word);
     return words.map((word, offset) => {
       const name = words.slice(0, offset + 1).join(' ');
@@ -77,6 +95,8 @@ export function listSpans(tokens) {
 export const isInSpan = (token, span) => token.index >= span.start && token.index < span.end;
 export const isOverlapping = (first, second) =>
   first.start < second.end && second.start < first.end;
+export const hasSeveralWords = (span) => span.end - span.start > 1;
+export const hasNumber = (tokens) => tokens.some((token) => isNumber(token.word));
 
 /** Returns the tokens just before and just after `span` within its segment. */
 export function getNeighbors(tokens, { start, end }) {
@@ -86,24 +106,34 @@ export function getNeighbors(tokens, { start, end }) {
   };
 }
 
-/** Returns the significant tokens that are in none of `spans`. */
-export function listUnmatchedTokens(tokens, spans) {
-  return tokens.filter((token) => token.isSignificant && !spans.some((s) => isInSpan(token, s)));
+/** Returns the significant tokens outside `span`. */
+export function listTokensOutside(tokens, span) {
+  return tokens.filter((token) => token.isSignificant && !isInSpan(token, span));
 }
 
 /** Returns the number written directly after or before the name at `span`, or null. */
-export function findAdjacentNumber(tokens, span) {
-  const isDecisive = (token) => token.isSignificant || isNumber(token.word);
-  const following = tokens.slice(span.end).find(isDecisive);
-  const preceding = tokens.slice(0, span.start).findLast(isDecisive);
+export function findAdjacentNumber(tokens, span, localitySpan) {
+  const isName = (token) => token.isSignificant && !(localitySpan && isInSpan(token, localitySpan));
+  const isNameOrNumber = (token) => isName(token) || isNumber(token.word);
+  const following = tokens.slice(span.end).find(isNameOrNumber);
+  if (isNumber(following?.word)) {
+    return Number(following.word);
+  }
+  const preceding = tokens.slice(0, span.start).findLast(isNameOrNumber);
+  if (!isNumber(preceding?.word)) {
+    return null;
+  }
   // In "הרצל 5 קניון השרון" the number belongs to the name before it.
-  const isPrecedingFree =
-    preceding &&
-    !getNeighbors(tokens, { start: preceding.index, end: preceding.index + 1 }).previous
-      ?.isSignificant;
-  const token = [following, isPrecedingFree ? preceding : undefined].find((item) =>
-    isNumber(item?.word),
-  );
+  const owner = tokens[preceding.index - 1];
+  return isSameSegment(owner, preceding) && isName(owner) ? null : Number(preceding.word);
+}
+
+/** Returns the last number of the comma-separated part that holds `span`, or null. */
+export function findDetachedNumber(tokens, span) {
+  const { partIndex } = tokens[span.start];
+  const token = tokens
+    .slice(span.end)
+    .findLast((item) => item.partIndex === partIndex && isNumber(item.word));
   return token ? Number(token.word) : null;
 }
 

@@ -38,6 +38,10 @@ export function isOneEditApart(first, second) {
   while (first[index] === second[index]) {
     index += 1;
   }
+  // Most pairs differ throughout, and their last letters tell so without slicing.
+  if (index + 2 < Math.min(first.length, second.length) && first.at(-1) !== second.at(-1)) {
+    return false;
+  }
   const hasEqualTails = (firstOffset, secondOffset) =>
     first.slice(index + firstOffset) === second.slice(index + secondOffset);
   const isTransposed = first[index] === second[index + 1] && first[index + 1] === second[index];

@@ -50,6 +50,12 @@ function getOmissionCost(costs, text, index) {
  * transliteration, about 1 for a doubtful one, and Infinity when the consonants differ.
  */
 export function getTransliterationCost(latinName, hebrewName) {
+  // Hebrew marks a vowel at either end of a name with a letter.
+  const hasUnwrittenVowel = /[aiou]$/.test(latinName) && !/[אהויע]$/.test(hebrewName);
+  const hasUnspokenVowel = /^[אע]/.test(hebrewName) && !/^(?:[aeiouy]|ha)/.test(latinName);
+  if (hasUnwrittenVowel || hasUnspokenVowel) {
+    return Infinity;
+  }
   const latin = latinName.replaceAll(' ', '');
   const hebrew = hebrewName.replaceAll(' ', '');
   // costs[latinIndex] is the cost of aligning the Hebrew letters so far with that many Latin ones.

@@ -5,11 +5,12 @@ const createWordSet = (text) => new Set(normalizeName(text).split(' '));
 /** Words that precede a street's name. */
 export const STREET_PREFIXES = createWordSet(`
   רחוב ברחוב רח שדרות בשדרות שדרת שד דרך בדרך סמטת סמטה סימטת סמ משעול שביל כיכר ככר כביש
-  rehov rechov rh sderot sd derech derekh simtat kikar`);
+  rehov rechov rh sderot sd derech derekh simtat kikar rue via calle ulica`);
 
 /** Words that follow a street's name. */
 export const STREET_SUFFIXES = createWordSet(`
-  street st str road rd boulevard blvd bd avenue ave av lane ln way alley square sq drive`);
+  street st str road rd boulevard blvd bd avenue ave av lane ln way alley square sq drive
+  strasse`);
 
 /** Words that precede a neighbourhood's name. */
 export const NEIGHBORHOOD_PREFIXES = createWordSet('שכונת בשכונת שכונה שכ ש שיכון שכון');
@@ -25,7 +26,8 @@ export const TITLES = createWordSet(`
 
 /** Words that carry no location. */
 export const FILLER_WORDS = createWordSet(`
-  מס מספר פינת פינה ליד מול על יד בתוך ללא no number corner of the in at near and`);
+  מס מספר פינת פינה ליד מול על יד בתוך ללא no number corner of the in at near and
+  ישראל israel il`);
 
 /** Words that are followed by a number other than the house number. */
 export const UNIT_WORDS = createWordSet(`
@@ -34,12 +36,18 @@ export const UNIT_WORDS = createWordSet(`
 
 /** Words that name a type of site and do not identify one. */
 export const GENERIC_WORDS = createWordSet(`
-  מרכז המרכז מסחרי המסחרי מסחר קניון מתחם אזור תעשיה פארק בית ספר בנין בניין מגדל מגדלי צומת מחלף
-  תחנת תחנה דלק מסוף כניסה יציאה הורדה איסוף רציפים צפון דרום מזרח מערב צפוני דרומי מזרחי מערבי
+  מרכז המרכז מסחרי המסחרי מסחר קניון מתחם אזור איזור תעשיה תעשייה התעשיה התעשייה תעשיות פארק בית ספר בנין בניין מגדל מגדלי צומת מחלף
+  תחנת תחנה דלק מסוף כניסה יציאה הורדה איסוף רציפים צפון דרום מזרח מערב לכיוון צפוני דרומי מזרחי מערבי
   הצפוני הדרומי המזרחי המערבי חדש ישן החדש הישן ראשי הראשי העיר הכפר סנטר קרית רמת נווה נוה גבעת
   גן בן בר אבו אל הר נחל center centre mall park junction north south east west main`);
 
-export const COUNTRY_WORDS = createWordSet('ישראל israel il');
+/** Words after which a locality is where a road leads. */
+export const ROAD_WORDS = createWordSet('כביש לכיוון לכוון בין');
+
+/** Names of chains and store formats, which branch names mix with the names of places. */
+export const RETAIL_WORDS = createWordSet(`
+  סניף שופרסל דיל שלי אקספרס יוניברס יש חסד בשכונה גוד be קרפור סיטי מרקט היפר סופר מיני קינג סטור
+  וולט wolt יוחננוף ויקטורי קשת טעמים אלונית am pm yellow ילו פז סונול פארם קופיקס פיק אפ בע"מ`);
 
 const createReplacement = (pattern, replacement) => [
   new RegExp(`(?<=^| )(?:${pattern})(?= |$)`, 'g'),
@@ -56,6 +64,7 @@ const ABBREVIATIONS = [
   createReplacement('מ מסחרי|המרכז המסחרי', 'מרכז מסחרי'),
   createReplacement('ב?שד|שדרת|בשדרות', 'שדרות'),
   createReplacement('סמ|סמטה|סימטת', 'סמטת'),
+  createReplacement('קינג(?= גורג)', 'המלכ'),
   createReplacement('ככר', 'כיכר'),
   createReplacement('קנ', 'קניונ'),
   createReplacement('^ק(?= )', 'קרית'),

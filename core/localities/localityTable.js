@@ -1,5 +1,6 @@
 import { LOCALITIES_JSON } from './localities.generated.js';
-import { findMinimum, getPointDistance, projectPosition } from './plane.js';
+import { findMinimum } from './findMinimum.js';
+import { getPointDistance, projectPosition } from './plane.js';
 
 /** The unit of the anchor offsets in the generated table. */
 export const ANCHOR_UNIT_METERS = 100;
@@ -7,14 +8,18 @@ export const ANCHOR_UNIT_METERS = 100;
 let rows;
 
 /**
- * Returns `{ locality, anchors }` for every populated locality, the most populous first. Anchors
- * are `[x, y]` offsets from the locality's centre that sample its built-up area.
+ * Returns `{ locality, names, anchors }` for every populated locality, the most populous first.
+ * `names` is the stored result of `getLocalityNames`, which is slow on a phone. `anchors` are
+ * `[x, y]` offsets from the locality's centre that sample its built-up area.
  */
 export function getLocalityRows() {
-  rows ??= JSON.parse(LOCALITIES_JSON).map(([code, name, nameEn, district, lat, lng, anchors]) => ({
-    locality: { code, name, nameEn, district, lat, lng },
-    anchors,
-  }));
+  rows ??= JSON.parse(LOCALITIES_JSON).map(
+    ([code, name, nameEn, district, lat, lng, names, anchors]) => ({
+      locality: { code, name, nameEn, district, lat, lng },
+      names,
+      anchors,
+    }),
+  );
   return rows;
 }
 

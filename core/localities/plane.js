@@ -39,17 +39,3 @@ export function findNearestSegmentPoint(point, start, end) {
   const fraction = dotProduct / (deltaX ** 2 + deltaY ** 2 || 1);
   return interpolatePoint(start, end, Math.min(1, Math.max(0, fraction)));
 }
-
-/** Returns the first item with the lowest `getCost(item)`, or undefined when `items` is empty. */
-export function findMinimum(items, getCost) {
-  let bestItem;
-  let bestCost = Infinity;
-  for (const item of items) {
-    const cost = getCost(item);
-    if (cost < bestCost) {
-      bestItem = item;
-      bestCost = cost;
-    }
-  }
-  return bestItem;
-}

@@ -1,38 +1,38 @@
-import { getLocalityNames } from './aliases.js';
 import { getLocalityRows } from './localityTable.js';
 import { createNameKey, joinWords, tokenizeAddress } from './tokenizeAddress.js';
 
 const MAX_NAME_WORD_COUNT = 5;
-const MIN_INNER_PREFIX_LENGTH = 3;
+// The Hebrew and the English name.
+const PRIMARY_NAME_COUNT = 2;
+const MIN_DISTINCTIVE_LENGTH = 3;
+const ABBREVIATION_MARK = /["״”.-]/;
 const EDGE_PUNCTUATION = /^[\s,;.-]+|[\s,;.-]+$/g;
 
 let entries;
 
+function createEntry({ locality, names }) {
+  const keys = names.map(createNameKey);
+  const innerKeys = names
+    .filter((name) => name.includes(' '))
+    .map((name) => createNameKey(name.slice(name.indexOf(' '))));
+  return { locality, keys, primaryKeys: keys.slice(0, PRIMARY_NAME_COUNT), innerKeys };
+}
+
 function getEntries() {
-  entries ??= getLocalityRows().map(({ locality }) => {
-    const names = getLocalityNames(locality);
-    return {
-      locality,
-      keys: names.map(createNameKey),
-      innerKeys: names
-        .filter((name) => name.includes(' '))
-        .map((name) => createNameKey(name.slice(name.indexOf(' ')))),
-    };
-  });
+  entries ??= getLocalityRows().map(createEntry);
   return entries;
 }
 
 const findByName = (key) => getEntries().filter((entry) => entry.keys.includes(key));
 
+/** Returns the entries that `prefix` could start, best first and with repeats. */
 function findByPrefix(prefix) {
-  const hasPrefix = (keys) => keys.some((key) => key.startsWith(prefix));
-  const innerMatches =
-    prefix.length < MIN_INNER_PREFIX_LENGTH
-      ? []
-      : getEntries().filter((entry) => hasPrefix(entry.innerKeys));
-  // Two letters are more often the start of a name than an abbreviation.
-  const exactMatches = prefix.length < MIN_INNER_PREFIX_LENGTH ? [] : findByName(prefix);
-  return [...exactMatches, ...getEntries().filter(({ keys }) => hasPrefix(keys)), ...innerMatches];
+  const findIn = (property) =>
+    getEntries().filter((entry) => entry[property].some((key) => key.startsWith(prefix)));
+  // One or two letters are more often the start of a name than an abbreviation or a later word.
+  return prefix.length < MIN_DISTINCTIVE_LENGTH
+    ? [...findIn('primaryKeys'), ...findIn('keys')]
+    : [...findByName(prefix), ...findIn('primaryKeys'), ...findIn('keys'), ...findIn('innerKeys')];
 }
 
 /** Returns the suggestions of the longest run of words for which `suggest(wordCount)` has any. */
@@ -59,7 +59,9 @@ export function suggestLocalities(text, limit) {
   const tokens = tokenizeAddress(text);
   const trailing = suggestLongestRun(tokens, (wordCount) => {
     const run = tokens.slice(-wordCount);
-    const matches = findByPrefix(createNameKey(joinWords(run)));
+    const key = createNameKey(joinWords(run));
+    const isAbbreviation = ABBREVIATION_MARK.test(text.slice(run[0].start));
+    const matches = [...(isAbbreviation ? findByName(key) : []), ...findByPrefix(key)];
     return createSuggestions(matches, text.slice(0, run[0].start));
   });
   const leading = suggestLongestRun(tokens, (wordCount) => {
@@ -68,13 +70,12 @@ export function suggestLocalities(text, limit) {
     return createSuggestions(matches, text.slice(run[wordCount - 1].end));
   });
 
+  const leadingSuggestions = trailing.wordCount < tokens.length ? leading.suggestions : [];
   // In "רמת גן הר" the last word starts a street; in "יבנה 4 תל" the first word is one.
-  const isLeadingPreferred =
-    trailing.wordCount < tokens.length &&
-    leading.suggestions.some(({ streetText }) => !/\d/.test(streetText));
+  const isLeadingPreferred = !/\d/.test(text);
   const suggestions = isLeadingPreferred
-    ? [...leading.suggestions, ...trailing.suggestions]
-    : [...trailing.suggestions, ...(trailing.wordCount < tokens.length ? leading.suggestions : [])];
+    ? [...leadingSuggestions, ...trailing.suggestions]
+    : [...trailing.suggestions, ...leadingSuggestions];
 
   const suggestionsByCode = new Map();
   for (const suggestion of suggestions) {

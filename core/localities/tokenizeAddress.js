@@ -1,8 +1,9 @@
 import { normalizeText } from '../text.js';
 
 const TOKENS = /\d+|[^\s\d,;.:/\\|()\-\u05be\u2010-\u2015]+/g;
+const COMMA = /[,;|\n]/;
 // A hyphen without spaces joins the words of one name, so it does not end a segment.
-const SEGMENT_SEPARATOR = /[,;|()\n]|\s[-\u2013\u2014]|[-\u2013\u2014]\s/;
+const DASH_OR_PARENTHESIS = /[()]|\s[-\u2013\u2014]|[-\u2013\u2014]\s/;
 const LATIN_VARIANTS = /t[sz]|[ck]h|ph|[qcwy]/g;
 const LATIN_CANONICAL_FORMS = {
   ts: 'z',
@@ -15,24 +16,26 @@ const LATIN_CANONICAL_FORMS = {
   w: 'v',
   y: 'i',
 };
-const REPEATED_LETTERS = /([a-zוי])\1+/g;
+const REPEATED_LETTERS = /([iוי])\1+|([a-z])\2/g;
 
 /**
- * Splits `text` into words and numbers: `{ word, start, end, segmentIndex }`. `word` is normalized,
- * `start` and `end` are offsets in `text`, and `segmentIndex` increases after each comma or dash.
+ * Splits `text` into words and numbers: `{ word, start, end, partIndex, segmentIndex }`. `word` is
+ * normalized, and `start` and `end` are offsets in `text`. `partIndex` increases after each comma,
+ * and `segmentIndex` also after each dash or parenthesis.
  */
 export function tokenizeAddress(text) {
   const tokens = [];
+  let partIndex = 0;
   let segmentIndex = 0;
   let previousEnd = 0;
   for (const match of text.matchAll(TOKENS)) {
     const word = normalizeText(match[0]).replace(/[ %]/g, '');
     if (word !== '') {
-      if (SEGMENT_SEPARATOR.test(text.slice(previousEnd, match.index))) {
-        segmentIndex += 1;
-      }
+      const gap = text.slice(previousEnd, match.index);
+      partIndex += COMMA.test(gap) ? 1 : 0;
+      segmentIndex += COMMA.test(gap) || DASH_OR_PARENTHESIS.test(gap) ? 1 : 0;
       previousEnd = match.index + match[0].length;
-      tokens.push({ word, start: match.index, end: previousEnd, segmentIndex });
+      tokens.push({ word, start: match.index, end: previousEnd, partIndex, segmentIndex });
     }
   }
   return tokens;
@@ -55,6 +58,6 @@ export function normalizeName(text) {
 export function createNameKey(name) {
   return name
     .replace(LATIN_VARIANTS, (letters) => LATIN_CANONICAL_FORMS[letters])
-    .replace(/ /g, '')
-    .replace(REPEATED_LETTERS, '$1');
+    .replace(REPEATED_LETTERS, '$1$2')
+    .replace(/ /g, '');
 }

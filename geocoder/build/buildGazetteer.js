@@ -1,17 +1,20 @@
+import { addDistricts } from './districts.js';
 import { addEnglishNames } from './englishNames.js';
 import { createFeatureNames } from './feature.js';
 import { compactGeometry } from './geometry.js';
 import { buildLocalities } from './localities.js';
+import { addShopAddresses } from './shops.js';
 import { addStops } from './stops.js';
 import { addJunctions, addTelAvivData, createRegistryFeatures } from './streets.js';
 
 function compactFeature(feature, locality) {
-  const { name, nameEn, isSite } = feature;
+  const { name, nameEn, isSite, isDistrict } = feature;
   return {
     name,
     nameEn,
     isSite,
-    ...createFeatureNames(feature),
+    isDistrict,
+    ...createFeatureNames(feature, locality),
     ...compactGeometry(feature, locality),
   };
 }
@@ -23,12 +26,14 @@ function compactFeature(feature, locality) {
 export function buildGazetteer(sources) {
   const localities = buildLocalities(sources).map((locality) => ({
     ...locality,
-    features: createRegistryFeatures(sources.registryStreets[locality.code] ?? []),
+    features: createRegistryFeatures(sources.registryStreets[locality.code] ?? [], locality),
   }));
   addJunctions(localities, sources);
   addTelAvivData(localities, sources);
   addStops(localities, sources);
+  addShopAddresses(localities, sources);
   addEnglishNames(localities, sources);
+  addDistricts(localities);
   return localities.map((locality) => ({
     ...locality,
     features: locality.features

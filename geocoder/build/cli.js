@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { program } from 'commander';
-import { writeGazetteer } from '../gazetteer.js';
+import { writeGazetteerFile } from '../gazetteerFile.js';
 import { buildGazetteer } from './buildGazetteer.js';
 import { formatLocalitiesModule, formatServiceAreaModule } from './phoneModules.js';
 import { readSources } from './sources.js';
@@ -29,7 +29,7 @@ program
   .action((sourceDirectory) => {
     const sources = readSources(sourceDirectory);
     const localities = buildGazetteer(sources);
-    writeGazetteer(localities);
+    writeGazetteerFile(localities);
     writeFileSync(
       new URL('localities.generated.js', PHONE_DIRECTORY),
       formatLocalitiesModule(localities),

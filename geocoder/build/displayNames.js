@@ -7,6 +7,9 @@ export const ENGLISH_NAMES = {
   1031: 'Sderot',
   1167: 'Caesarea',
   1200: "Modi'in-Maccabim-Re'ut",
+  1746: 'Airport City',
+  1748: 'Ben Gurion Airport',
+  195: 'Kadima-Tzoran',
   2100: 'Tirat Carmel',
   229: 'Ganei Tikva',
   240: 'Yokneam Illit',
@@ -28,7 +31,7 @@ export const ENGLISH_NAMES = {
 const COMMON_SPELLINGS = [
   [/Q/g, 'K'],
   [/q/g, 'k'],
-  [/\bKefar\b/g, 'Kfar'],
+  [/\bK[ae]far\b/g, 'Kfar'],
   [/\bBet\b/g, 'Beit'],
   [/\bBene\b/g, 'Bnei'],
   [/\bBerak\b/g, 'Brak'],

@@ -1,9 +1,19 @@
 import { createNameKey } from '../../core/localities/tokenizeAddress.js';
-import { findMinimum } from '../../core/localities/plane.js';
+import { findMinimum } from '../../core/localities/findMinimum.js';
 import { cleanText } from '../../core/text.js';
-import { groupBy } from '../nameIndex.js';
+import { groupBy } from '../../core/pack/collections.js';
 import { isLatin } from '../vocabulary.js';
 import { normalizeFeatureName } from './feature.js';
+
+/** English names of streets that are not transliterations, and that stop names do not use. */
+const EXONYMS = {
+  יפו: 'Jaffa',
+  חברון: 'Hebron',
+  'בית לחם': 'Bethlehem',
+  עזה: 'Gaza',
+  שכם: 'Nablus',
+  העצמאות: 'Independence',
+};
 
 const createKey = (text) => createNameKey(normalizeFeatureName(text));
 
@@ -16,8 +26,8 @@ function createDictionary(translations) {
   const pairs = translations
     .filter((row) => row.lang === 'EN')
     .flatMap((row) => {
-      const hebrewParts = row.trans_id.split('/');
-      const englishParts = row.translation.split('/').map(cleanText);
+      const hebrewParts = row.trans_id.split(/[/\\]/);
+      const englishParts = row.translation.split(/[/\\]/).map(cleanText);
       return hebrewParts.length === englishParts.length
         ? hebrewParts.map((part, index) => ({ key: createKey(part), nameEn: englishParts[index] }))
         : [];
@@ -34,6 +44,9 @@ function createDictionary(translations) {
 /** Gives an English name to each feature whose Hebrew name occurs in a stop name, in any city. */
 export function addEnglishNames(localities, { translations }) {
   const dictionary = createDictionary(translations);
+  const exonyms = new Map(
+    Object.entries(EXONYMS).map(([name, nameEn]) => [createKey(name), nameEn]),
+  );
   const translateName = (name) => dictionary.get(createNameKey(name));
   for (const feature of localities.flatMap((locality) => locality.features)) {
     // A synonym can be a former name, so only one that shares a word may supply the label.
@@ -42,6 +55,10 @@ export function addEnglishNames(localities, { translations }) {
     const hebrewNames = [...feature.names, ...feature.aliases];
     feature.nameEn =
       hebrewNames.filter(isSameName).map(translateName).find(Boolean) ?? feature.nameEn;
-    feature.synonyms = [...feature.synonyms, ...hebrewNames.map(translateName).filter(Boolean)];
+    const englishNames = hebrewNames.flatMap((name) => [
+      translateName(name),
+      exonyms.get(createNameKey(name)),
+    ]);
+    feature.synonyms = [...feature.synonyms, ...englishNames.filter(Boolean)];
   }
 }

@@ -1,12 +1,17 @@
-import { findMinimum, getPointDistance, projectPosition } from '../../core/localities/plane.js';
-import { groupBy } from '../nameIndex.js';
-import { findCentralPoint } from '../locate.js';
+import { findMinimum } from '../../core/localities/findMinimum.js';
+import { getPointDistance, projectPosition } from '../../core/localities/plane.js';
+import { groupBy } from '../../core/pack/collections.js';
+import { findCentralPoint } from '../estimatePoint.js';
+import { isHouseNumber } from '../parseAddress.js';
+import { TEL_AVIV_CODE } from './streets.js';
 
 const MAX_CENTER_DISTANCE_METERS = 15_000;
 const MIN_POINT_SPACING_METERS = 25;
 const MAX_STREET_GAP_METERS = 1500;
 const MAX_SITE_GAP_METERS = 700;
-const MAX_HOUSE_NUMBER = 999;
+const HOUSE_GAP_TOLERANCE_METERS = 300;
+const MAX_METERS_PER_NUMBER = 40;
+const MAX_BACKTRACK_METERS = 100;
 
 function removeNearDuplicates(points) {
   const keptPoints = [];
@@ -38,6 +43,32 @@ function findLargestCluster(points, maxGap) {
   return findMinimum(clusters, (cluster) => -cluster.length) ?? [];
 }
 
+function canExtend(progression, house) {
+  const [last, beforeLast] = [progression.at(-1), progression.at(-2)];
+  const maxGap = HOUSE_GAP_TOLERANCE_METERS + MAX_METERS_PER_NUMBER * (house[2] - last[2]);
+  const isBacktracking =
+    beforeLast !== undefined &&
+    getPointDistance(beforeLast, house) < getPointDistance(beforeLast, last) - MAX_BACKTRACK_METERS;
+  return getPointDistance(last, house) <= maxGap && !isBacktracking;
+}
+
+/** Returns the longest subsequence of the sorted `houses` that advances along a street. */
+function findLongestProgression(houses) {
+  const findLongest = (candidates) => findMinimum(candidates, (items) => -items.length) ?? [];
+  const progressions = [];
+  for (const house of houses) {
+    const extendable = progressions.filter((progression) => canExtend(progression, house));
+    progressions.push([...findLongest(extendable), house]);
+  }
+  return findLongest(progressions);
+}
+
+function removeMisplacedHouses(houses) {
+  const sides = groupBy(houses, (house) => house[2] % 2).values();
+  const keptHouses = new Set([...sides].flatMap(findLongestProgression));
+  return houses.filter((house) => keptHouses.has(house));
+}
+
 /**
  * Returns a feature's `points` as `[x, y]` and its `houses` as `[x, y, number]` in ascending order
  * of number, in whole metres from the centre of `locality`, without outliers.
@@ -50,11 +81,13 @@ export function compactGeometry(feature, locality) {
   const allPoints = feature.positions.map(projectRounded).filter(isInLocality);
   const points = findLargestCluster(removeNearDuplicates(allPoints), maxGap);
   const allHouses = feature.houses
-    .filter(({ number }) => number >= 1 && number <= MAX_HOUSE_NUMBER)
+    .filter(({ number }) => isHouseNumber(number))
     .map((house) => [...projectRounded(house), house.number])
     .filter((house) => points.some((point) => getPointDistance(point, house) <= maxGap));
   const houses = [...groupBy(allHouses, (house) => house[2]).values()]
     .map(findCentralPoint)
     .sort((first, second) => first[2] - second[2]);
-  return { points, houses };
+  // A bus stop can carry a wrong number; the municipality's addresses are surveyed.
+  const isSurveyed = locality.code === TEL_AVIV_CODE;
+  return { points, houses: isSurveyed ? houses : removeMisplacedHouses(houses) };
 }

@@ -1,7 +1,6 @@
-import { distance } from 'fastest-levenshtein';
 import { getLocalityNames } from '../../core/localities/aliases.js';
 import { unprojectPoint } from '../../core/localities/plane.js';
-import { createNameKey, normalizeName } from '../../core/localities/tokenizeAddress.js';
+import { normalizeName } from '../../core/localities/tokenizeAddress.js';
 import { cleanText } from '../../core/text.js';
 import {
   convertToTitleCase,
@@ -10,9 +9,6 @@ import {
   simplifyRomanization,
 } from './displayNames.js';
 import { convertItm } from './sources.js';
-
-/** The register's street code for an address that has only a locality. */
-export const LOCALITY_STREET_CODE = 9000;
 
 const DISTRICTS = {
   1: 'jerusalem',
@@ -25,9 +21,8 @@ const DISTRICTS = {
 };
 // CBS locality forms that are regions and not points: tribes and statistical areas.
 const REGION_FORMS = [460, 530];
-const MAX_VARIANT_DISTANCE_RATIO = 0.25;
 
-const cleanName = (name) => cleanText(name.replace('*', ''));
+const cleanName = (name) => cleanText(name.replace('*', '').replace('- ', '-'));
 
 function createLocality({ code, name, officialNameEn, district, population, position }, sources) {
   const registryCity = sources.registryCities.find((city) => city.code === code);
@@ -41,19 +36,9 @@ function createLocality({ code, name, officialNameEn, district, population, posi
     ...unprojectPoint([0, 0], position),
   };
 
-  // The register's synonyms of a locality mix spelling variants with names of old buildings.
-  const key = createNameKey(normalizeName(name));
-  const spellingVariants = (sources.registryStreets[code] ?? [])
-    .filter((street) => street.code === LOCALITY_STREET_CODE)
-    .flatMap((street) => street.aliases)
-    .filter((alias) => {
-      const aliasKey = createNameKey(normalizeName(alias));
-      const isSameWordCount = alias.split(/[ -]/).length <= name.split(/[ -]/).length;
-      return isSameWordCount && distance(key, aliasKey) <= key.length * MAX_VARIANT_DISTANCE_RATIO;
-    });
   const otherNames = [name, romanizedName, registryCity?.nameHe, registryCity?.nameEn];
   const names = getLocalityNames(locality);
-  const aliases = [...otherNames, ...spellingVariants].filter(Boolean).map(normalizeName);
+  const aliases = otherNames.filter(Boolean).map(normalizeName);
   return { ...locality, aliases: [...new Set(aliases)].filter((alias) => !names.includes(alias)) };
 }
 
@@ -70,8 +55,8 @@ function parseCbsRecord(record) {
 }
 
 /**
- * Returns the localities that newer registers list and the CBS table does not, where a bus stop
- * is named after one.
+ * Returns the localities that the register lists and the older CBS table does not, at the position
+ * of one of their bus stops.
  */
 function findRecentLocalities({ registryCities, cbsLocalities, stops }) {
   const cbsCodes = new Set(cbsLocalities.map((record) => record['סמל יישוב']));

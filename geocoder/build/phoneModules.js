@@ -1,6 +1,7 @@
+import { getLocalityNames } from '../../core/localities/aliases.js';
 import { ANCHOR_UNIT_METERS } from '../../core/localities/localityTable.js';
-import { groupBy } from '../nameIndex.js';
-import { findCentralPoint } from '../locate.js';
+import { groupBy } from '../../core/pack/collections.js';
+import { findCentralPoint } from '../estimatePoint.js';
 
 const ANCHOR_CELL_METERS = 600;
 const MIN_CELL_POINT_COUNT = 4;
@@ -33,7 +34,16 @@ export function formatLocalitiesModule(localities) {
     .filter(({ population }) => population > 0)
     .map((locality) => {
       const { code, name, nameEn, district, lat, lng } = locality;
-      return [code, name, nameEn, district, lat, lng, createAnchors(locality)];
+      return [
+        code,
+        name,
+        nameEn,
+        district,
+        lat,
+        lng,
+        getLocalityNames(locality),
+        createAnchors(locality),
+      ];
     });
   return formatModule('LOCALITIES_JSON', rows, 'Source: Israel Central Bureau of Statistics.');
 }

@@ -36,6 +36,7 @@ export function readSources(sourceDirectory) {
     junctionArms: readCsv('cbs_junction_arms.csv', 'windows-1255'),
     stops: readCsv('gtfs_stops.txt'),
     translations: readCsv('gtfs_translations.txt'),
+    shops: readJson('osm_grocery_shops.json'),
     telAvivAddresses: readCsv('tel_aviv_addresses.csv'),
     telAvivStreets: readJson('tel_aviv_streets.geojson').features,
     serviceArea: readJson('service_area_footprint.geojson').features[0].geometry.coordinates[0],

@@ -1,11 +1,13 @@
 import { convertToTitleCase, simplifyRomanization } from './displayNames.js';
 import { createFeature } from './feature.js';
-import { LOCALITY_STREET_CODE } from './localities.js';
+
 import { convertItm } from './sources.js';
-import { groupBy } from '../nameIndex.js';
+import { groupBy } from '../../core/pack/collections.js';
 
 const FIRST_SITE_CODE = 6000;
-const TEL_AVIV_CODE = 5000;
+// The register's code for an address that has only a locality.
+const LOCALITY_STREET_CODE = 9000;
+export const TEL_AVIV_CODE = 5000;
 const DISPLAY_PREFIXES = [
   [/^שד /, 'שדרות '],
   [/^סמ /, 'סמטת '],
@@ -17,16 +19,19 @@ const formatStreetName = (name) =>
   DISPLAY_PREFIXES.reduce((text, [from, to]) => text.replace(from, to), name);
 
 /** Returns the register's streets and sites of one locality, without geometry. */
-export function createRegistryFeatures(registryStreets) {
+export function createRegistryFeatures(registryStreets, locality) {
   return registryStreets
     .filter(({ code }) => code !== LOCALITY_STREET_CODE)
     .map(({ code, nameHe, aliases }) =>
-      createFeature({
-        code,
-        name: formatStreetName(nameHe),
-        synonyms: aliases,
-        isSite: code >= FIRST_SITE_CODE,
-      }),
+      createFeature(
+        {
+          code,
+          name: formatStreetName(nameHe),
+          synonyms: [...aliases],
+          isSite: code >= FIRST_SITE_CODE,
+        },
+        locality,
+      ),
     );
 }
 
@@ -55,7 +60,8 @@ function getSegmentPosition({ geometry }) {
 
 /** Adds the municipality's address points, English street names and neighbourhoods. */
 export function addTelAvivData(localities, { telAvivStreets, telAvivAddresses }) {
-  const { features } = localities.find(({ code }) => code === TEL_AVIV_CODE);
+  const telAviv = localities.find(({ code }) => code === TEL_AVIV_CODE);
+  const { features } = telAviv;
   const featuresByCode = indexByCode(features);
   const featuresByMunicipalCode = new Map();
   const segments = telAvivStreets.filter(({ geometry }) => geometry);
@@ -79,7 +85,11 @@ export function addTelAvivData(localities, { telAvivStreets, telAvivAddresses })
 
   for (const [name, group] of groupBy(segments, ({ properties }) => properties.shem_shchuna)) {
     if (name?.trim()) {
-      const neighborhood = createFeature({ name, isSite: true });
+      // The export writes a closing parenthesis as an opening one at the start of the name.
+      const neighborhood = createFeature(
+        { name: name.replace(/^\((.*)/, '$1)'), isSite: true },
+        telAviv,
+      );
       features.push({ ...neighborhood, positions: group.map(getSegmentPosition) });
     }
   }

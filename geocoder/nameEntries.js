@@ -1,3 +1,5 @@
+import { getLocalityNames } from '../core/localities/aliases.js';
+
 /**
  * The types of a feature's names, each with the fraction of a match's score that it loses.
  * A partial name is one word of a longer name, such as a surname.
@@ -17,3 +19,13 @@ export function createFeatureEntries(features) {
   }
   return entries;
 }
+
+/** Returns the name index entries `{ name, locality }` of localities. */
+export function createLocalityEntries(localities) {
+  return localities.flatMap((locality) =>
+    [...getLocalityNames(locality), ...locality.aliases].map((name) => ({ name, locality })),
+  );
+}
+
+/** True when a locality or feature match has a standard spelling of a whole name. */
+export const isExactMatch = (match) => match.cost <= NAME_COSTS.aliases;

@@ -23,6 +23,11 @@ textarea {
   outline: none;
 }
 
+/* An empty field with dir="auto" is left to right, which misplaces a placeholder's punctuation. */
+:placeholder-shown {
+  direction: inherit;
+}
+
 /* Yoga lets a text field shrink to any width; CSS keeps it 20 characters wide by default. */
 :where(input, textarea) {
   min-width: 0;

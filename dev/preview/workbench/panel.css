@@ -82,7 +82,7 @@ fieldset:disabled {
 
 .barcodes {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(200px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(155px, 1fr));
   gap: 6px;
 }
 

@@ -5,15 +5,15 @@ const STARTUP_TIMEOUT_MS = 60_000;
 
 export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 
-// Chromium logs each request that a scene fails on purpose.
-const FAILED_REQUEST_MESSAGE = 'Failed to load resource';
+// Chromium and the Firestore SDK log each request that a scene fails on purpose.
+const FAILED_REQUEST_PATTERN = /^Failed to load resource|RPC_ERROR HTTP error has no status/;
 
 /** Returns an array that receives the text of each uncaught error and console error of `page`. */
 export function collectPageErrors(page) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack || error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !message.text().startsWith(FAILED_REQUEST_MESSAGE)) {
+    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
       errors.push(message.text());
     }
   });
@@ -28,6 +28,12 @@ export function exportDatabaseFiles(page) {
       base64: bytes.toBase64(),
     })),
   );
+}
+
+/** React's development build traces every element and render for DevTools when these exist. */
+function disableReactTracing() {
+  console.createTask = undefined;
+  console.timeStamp = undefined;
 }
 
 function startPhoneInPage({ databaseFiles, ...options }) {
@@ -59,6 +65,7 @@ export async function openPhone({
     timezoneId: 'Asia/Jerusalem',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await context.addInitScript(disableReactTracing);
   const page = await context.newPage();
   const errors = collectPageErrors(page);
 

@@ -7,8 +7,8 @@ import { TagRow } from './Tag.js';
 import { Touchable } from './Touchable.js';
 
 /**
- * The standard list row: `leading` tile, `title` with its `titleTag`, `subtitle`, `children` below
- * them, a `value` column that moves under the text when the text is large, and a `trailing` icon.
+ * The standard list row: `leading` tile, `title` with its `titleTag`, `subtitle`, a `value` column
+ * that moves under them when the text is large, `children` below both, and a `trailing` icon.
  */
 export function Row({
   leading,
@@ -28,21 +28,24 @@ export function Row({
     <Container style={[styles.row, style]} {...pressProps}>
       {leading}
       <View style={styles.content}>
-        <TagRow>
-          <AppText variant="label" numberOfLines={isStacked ? 4 : 2} style={styles.title}>
-            {title}
-          </AppText>
-          {titleTag}
-        </TagRow>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
+        <View style={isStacked ? styles.stackedColumns : styles.columns}>
+          <View style={[styles.texts, !isStacked && styles.wideTexts]}>
+            <TagRow>
+              <AppText variant="label" numberOfLines={isStacked ? 4 : 2} style={styles.title}>
+                {title}
+              </AppText>
+              {titleTag}
+            </TagRow>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {value && <View style={isStacked ? styles.stackedValue : styles.value}>{value}</View>}
+        </View>
         {children}
-        {isStacked && value && <View style={styles.stackedValue}>{value}</View>}
       </View>
-      {!isStacked && value && <View style={styles.value}>{value}</View>}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="outline" />}
     </Container>
@@ -58,7 +61,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  content: { flex: 1, gap: 2 },
+  content: { flex: 1, gap: 3 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedColumns: { gap: spacing.xs },
+  texts: { gap: 2 },
+  wideTexts: { flex: 1 },
   title: { flexShrink: 1 },
   value: { alignItems: 'flex-end' },
   stackedValue: { alignItems: 'flex-start' },

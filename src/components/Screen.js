@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, spacing, useTheme } from '../theme/index.js';
+import { createStyles, getBottomPadding, spacing, useTheme } from '../theme/index.js';
 
 /** The root of every screen. The window is edge to edge, so the keyboard is avoided here. */
 export function Screen({ hasDarkTop = true, style, children }) {
@@ -24,7 +24,7 @@ export function Screen({ hasDarkTop = true, style, children }) {
 export function useBottomPadding() {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  return spacing.lg + (hasTabBar ? 0 : insets.bottom);
+  return hasTabBar ? spacing.lg : getBottomPadding(insets);
 }
 
 /** A screen's scrolling content, with the standard margins and gaps. */

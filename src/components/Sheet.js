@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton.js';
-import { createStyles, radii, spacing } from '../theme/index.js';
+import { createStyles, getBottomPadding, radii, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
@@ -25,7 +25,7 @@ function Footer(footerProps) {
   const content = useContext(FooterContext);
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{content}</View>
+      <View style={[styles.footer, { paddingBottom: getBottomPadding(insets) }]}>{content}</View>
     </BottomSheetFooter>
   );
 }
@@ -86,7 +86,7 @@ export function SheetBody({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View style={[styles.body, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <View style={[styles.body, { paddingBottom: getBottomPadding(insets) }]}>
         <View style={title ? styles.titleBar : styles.floatingClose}>
           {Boolean(title) && (
             <AppText role="heading" variant="heading" style={styles.title}>
@@ -103,7 +103,12 @@ export function SheetBody({ title, onClose, children }) {
 
 const useStyles = createStyles((colors) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   handle: { width: 40, backgroundColor: colors.border },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
   titleBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

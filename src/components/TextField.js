@@ -52,7 +52,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, { textAlign: direction === 'rtl' ? 'right' : 'left' }, inputStyle]}
+          style={[styles.input, styles[direction], inputStyle]}
           {...inputProps}
         />
         {value !== '' && (
@@ -87,6 +87,9 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
   },
   focused: { borderColor: colors.outline },
+  // Unlike Text, TextInput does not mirror its alignment.
+  rtl: { textAlign: 'right', writingDirection: 'rtl' },
+  ltr: { textAlign: 'left' },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,

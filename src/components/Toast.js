@@ -48,6 +48,7 @@ export function Toast() {
     >
       {toast && (
         <Animated.View
+          testID="toast"
           entering={FadeIn.duration(150)}
           style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
         >

@@ -38,8 +38,9 @@ export function createFormatters(t, language) {
     formatPriceIncrease: (agorot) => isolateText(`+₪${formatAmount(agorot)}`),
     formatUnitPrice: ({ price, basis }) => t(`units.per.${basis}`, { price: formatPrice(price) }),
     formatChainName,
-    formatBranchName: (branch) =>
-      t('common.branchName', { chain: formatChainName(branch.chain), branch: branch.name }),
+    // Branch names are Hebrew. Isolating one lets an English chain name set the direction.
+    formatBranchName: ({ chain, name }) =>
+      `${formatChainName(chain)} ${language === 'en' ? isolateText(name) : name}`,
     formatAddressLabel: ({ label, labelEn }) => (language === 'en' && labelEn ? labelEn : label),
 
     /** Day and month, with the year when it is more than half a year from `now`. */

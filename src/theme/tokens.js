@@ -24,3 +24,8 @@ export const MAX_FONT_SCALE = 2;
 
 /** The limit for text in bars and tiles whose size is fixed, as in the platforms' own bars. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+/** Returns the padding under content that ends at the bottom of the window. */
+export function getBottomPadding(insets) {
+  return Math.max(spacing.lg, insets.bottom + spacing.xs);
+}

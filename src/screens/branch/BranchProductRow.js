@@ -21,7 +21,14 @@ export function BranchProductRow({ product, offer, onPress }) {
     <View style={styles.row}>
       <ProductRow
         product={product}
-        value={<OfferPrice product={product} offer={offer} total={getEffectivePrice(offer, now)} />}
+        value={
+          <OfferPrice
+            isNarrow
+            product={product}
+            offer={offer}
+            total={getEffectivePrice(offer, now)}
+          />
+        }
         onPress={onPress}
         style={styles.product}
       >

@@ -68,6 +68,7 @@ export function MatchScreen({ navigation, route }) {
           />
           <ScreenFooter>
             <Button
+              testID="apply-matches"
               label={t('match.apply', {
                 count: proposals.filter(({ isAccepted }) => isAccepted).length,
               })}

@@ -12,7 +12,7 @@ const CORNER_RADIUS = 22;
 
 const toPercent = (fraction) => `${Math.round(fraction * 100)}%`;
 
-export function FramingBox() {
+export function FramingBox({ hasHint }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -24,13 +24,15 @@ export function FramingBox() {
         <View style={[styles.corner, styles.bottomEnd]} />
         <View style={styles.line} />
       </View>
-      <View style={styles.hintArea}>
-        <View style={styles.hint}>
-          <AppText variant="label" color="onHeader" isCentered isCompact>
-            {t('scan.hint')}
-          </AppText>
+      {hasHint && (
+        <View style={styles.hintArea}>
+          <View style={styles.hint}>
+            <AppText variant="label" color="onHeader" isCentered isCompact>
+              {t('scan.hint')}
+            </AppText>
+          </View>
         </View>
-      </View>
+      )}
     </>
   );
 }

@@ -41,6 +41,7 @@ export function ScanScreen() {
         <Viewfinder
           hasCamera={hasCamera}
           isActive={isVisible}
+          isCovered={barcode !== null || isEnteringBarcode}
           onCodes={handleCodes}
           onError={({ code }) => setCameraErrorCode(code)}
           onManualEntry={openManualEntry}

@@ -12,7 +12,7 @@ import { FramingBox } from './FramingBox.js';
 import { LocationChip } from './LocationChip.js';
 
 /** The full-screen camera with its controls. The torch goes off whenever the camera does. */
-export function Viewfinder({ hasCamera, isActive, onCodes, onError, onManualEntry }) {
+export function Viewfinder({ hasCamera, isActive, isCovered, onCodes, onError, onManualEntry }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function Viewfinder({ hasCamera, isActive, onCodes, onError, onManualEntr
           />
         )}
       </View>
-      <FramingBox />
+      <FramingBox hasHint={!isCovered} />
       <View style={[styles.controls, { paddingTop: insets.top + spacing.sm }]}>
         <View style={styles.topBar}>
           <View style={styles.location}>
@@ -58,7 +58,7 @@ export function Viewfinder({ hasCamera, isActive, onCodes, onError, onManualEntr
             />
           )}
         </View>
-        <PriceStatus shouldShowOffline />
+        {!isCovered && <PriceStatus shouldShowOffline />}
       </View>
       <View style={styles.controls}>
         <EntryButtons

@@ -16,7 +16,7 @@ export const common = {
   openSettings: 'Open system settings',
   nameRequired: 'Type a name first.',
   nameTooLong: 'A name can have up to {{maxLength}} characters.',
-  branchName: '{{chain}} {{branch}}',
+
   branchCount_one: '1 branch',
   branchCount_other: '{{count}} branches',
 };
@@ -32,6 +32,7 @@ export const units = {
   unit: '{{amount}} pcs',
   km: '{{amount}} km',
   kilogram: 'kg',
+  perKilogram: 'per kg',
   byWeight: 'By weight',
   approximate: 'about {{distance}}',
   per: {

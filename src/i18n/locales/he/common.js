@@ -16,7 +16,7 @@ export const common = {
   openSettings: 'פתיחת הגדרות המכשיר',
   nameRequired: 'צריך להקליד שם.',
   nameTooLong: 'השם יכול להכיל עד {{maxLength}} תווים.',
-  branchName: '{{chain}} {{branch}}',
+
   branchCount_one: 'סניף אחד',
   branchCount_two: 'שני סניפים',
   branchCount_other: '{{count}} סניפים',
@@ -33,6 +33,7 @@ export const units = {
   unit: '{{amount}} יח׳',
   km: '{{amount}} ק״מ',
   kilogram: 'ק״ג',
+  perKilogram: 'לק״ג',
   byWeight: 'לפי משקל',
   approximate: 'כ־{{distance}}',
   per: {

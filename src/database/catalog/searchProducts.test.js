@@ -33,6 +33,8 @@ test.each([
   ['no apostrophe', 'ציפס', "צ'יפס"],
   ['Latin letters in any case', 'COCA', 'Coca-Cola זירו'],
   ['a number joined to a word', 'חלב 3%', 'חלב3% בקרטון'],
+  ['a spelled percent sign', 'חלב 3 אחוז', 'חלב 3%'],
+  ['a typed construct form', 'תפוחי אדמה', 'תפוח אדמה לבן'],
   ['a decimal number', '1.5', 'מים 1.5ליטר'],
   ['a doubled yod', 'עגבנייה', 'עגבניה'],
   ['a doubled vav', 'ופלים', 'וופלים'],
@@ -62,6 +64,15 @@ test('milk leads milk chocolate and halva, even if they are more widely stocked'
   ]);
 
   expect(getNames(await search('חלב'))).toEqual(['חלב 3%', 'חלב עזים', 'שוקולד חלב', 'חלבה וניל']);
+});
+
+test('eggs lead a more widely stocked surprise egg', async () => {
+  const search = await openSearch([
+    ['ביצת הפתעה', 5],
+    ['ביצים L', 1],
+  ]);
+
+  expect(getNames(await search('ביצים'))).toEqual(['ביצים L', 'ביצת הפתעה']);
 });
 
 test('counts only the given branches and their chains', async () => {

@@ -4,17 +4,22 @@ import { normalizeText } from '../../../core/text.js';
 // a number and a word (חלב3%, 500גרם). The index and the query are folded alike.
 const DOUBLED_LETTERS = /([יו])\1+/g;
 const NUMBERS = /\d[\d.]*%?/g;
+const SPELLED_PERCENT = /(\d)\s*(%|אחוז(ים)?)/g;
 
 const MAX_QUERY_TOKEN_COUNT = 8;
 
-/** For each ending of a Hebrew noun, the endings of its other forms. Final letters are medial. */
+// The first pattern that matches a token gives its stem and the endings of its other forms, with
+// final letters in medial form. A construct form often names another product, as ביצת הפתעה does
+// for ביצים, so it ranks with prefixes.
 const INFLECTIONS = [
-  { pattern: /^([א-ת]{3,})(ימ|ות)$/, endings: ['', 'ה', 'ת', 'י', 'ית'] },
-  { pattern: /^([א-ת]{2})ות$/, endings: ['ה', 'ת'] },
-  { pattern: /^([א-ת]{3,})ה$/, endings: ['ת', 'ות', 'ימ'] },
-  { pattern: /^([א-ת]{2})ה$/, endings: ['ת', 'ות'] },
+  { pattern: /^([א-ת]{3,})(ימ|ות)$/, endings: ['', 'ה'], constructEndings: ['ת', 'י'] },
+  { pattern: /^([א-ת]{2})ות$/, endings: ['ה'], constructEndings: ['ת'] },
+  { pattern: /^([א-ת]{3,})ה$/, endings: ['ות', 'ימ'], constructEndings: ['ת'] },
+  { pattern: /^([א-ת]{2})ה$/, endings: ['ות'], constructEndings: ['ת'] },
   { pattern: /^([א-ת]{3,})ת$/, endings: ['ה', 'ות'] },
-  { pattern: /^([א-ת]{3,})$/, endings: ['ימ', 'ות', 'י'] },
+  { pattern: /^([א-ת]{4,})י$/, endings: ['', 'ימ'] },
+  { pattern: /^([א-ת]{3,})$/, endings: ['ימ', 'ות'] },
+  { pattern: /^([\d.]+)$/, endings: ['%'] },
 ];
 
 function foldText(text) {
@@ -26,10 +31,16 @@ export function createSearchTerms({ name, brand }) {
   return foldText(brand === null ? name : `${name} ${brand}`);
 }
 
-function listWordForms(token) {
+/** Returns the FTS5 phrases that match `token` as a whole word, and all those that match it. */
+function listPhrases(token) {
   const inflection = INFLECTIONS.find(({ pattern }) => pattern.test(token));
-  const stem = inflection?.pattern.exec(token)[1];
-  return [token, ...(inflection?.endings ?? []).map((ending) => stem + ending)];
+  const inflect = (endings = []) =>
+    endings.map((ending) => `"${inflection.pattern.exec(token)[1]}${ending}"`);
+  const otherForms = inflect(inflection?.endings);
+  return {
+    words: [`"${token}"`, ...otherForms],
+    prefixes: [`"${token}"*`, ...otherForms, ...inflect(inflection?.constructEndings)],
+  };
 }
 
 const matchAny = (expressions) => `(${expressions.join(' OR ')})`;
@@ -46,12 +57,16 @@ function matchAllWithHead(phrasesByToken) {
  * every result; the others match subsets. Tokens contain no quote, so they stay text.
  */
 export function createMatchExpressions(query) {
-  const tokens = foldText(query).split(' ').filter(Boolean).slice(0, MAX_QUERY_TOKEN_COUNT);
+  const tokens = foldText(query.replace(SPELLED_PERCENT, '$1%'))
+    .split(' ')
+    .filter(Boolean)
+    .slice(0, MAX_QUERY_TOKEN_COUNT);
   if (tokens.length === 0) {
     return null;
   }
-  const words = tokens.map((token) => listWordForms(token).map((form) => `"${form}"`));
-  const prefixes = words.map(([word, ...otherForms]) => [`${word}*`, ...otherForms]);
+  const phrases = tokens.map(listPhrases);
+  const words = phrases.map((tokenPhrases) => tokenPhrases.words);
+  const prefixes = phrases.map((tokenPhrases) => tokenPhrases.prefixes);
   return {
     headWord: matchAllWithHead(words),
     word: matchAll(words),

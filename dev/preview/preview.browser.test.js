@@ -14,7 +14,7 @@ import { writeBarcodeVideo } from './writeBarcodeVideo.js';
 jest.setTimeout(240_000);
 
 const MILK_DIGITS = SHOWCASE_DIGITS.plain;
-const MILK_NAME = /חלב 3% בקרטון/;
+const MILK_NAME = 'חלב 3% בקרטון';
 
 const { t } = createI18n('he');
 const [host, firestorePort] = process.env.FIRESTORE_EMULATOR_HOST.split(':');

@@ -17,6 +17,7 @@ const ES_MODULE_PACKAGES = [
   'supercluster',
   'kdbush',
   'geolib',
+  'uuid',
 ];
 
 const NATIVE_PACKAGES = [

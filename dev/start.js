@@ -31,11 +31,17 @@ await runCommand(async ({ startService, signal }) => {
     clockOffsetMs: getClockOffsetMs(asOf),
     hasSamplePrices: !feeds,
   };
-  const [backend, metro, preview] = await Promise.all([
+  const metroPromise = startService(startMetro(PORTS.Metro));
+  const metroFailure = metroPromise.then(async ({ exitPromise }) => {
+    const [exitCode, signalName] = await exitPromise;
+    throw new Error(`Metro exited with ${signalName ?? `code ${exitCode}`}.`);
+  });
+  const startup = Promise.all([
     startService(startBackend({ ports, feedDirectory: feeds, asOf, signal })),
-    startService(startMetro(PORTS.Metro)),
+    metroPromise,
     startService(startPreviewServer({ port: PORTS.preview, settings })),
   ]);
+  const [backend, metro, preview] = await Promise.race([startup, metroFailure]);
 
   console.log(`
   Preview     ${preview.url}
@@ -46,6 +52,6 @@ await runCommand(async ({ startService, signal }) => {
 
 ${feeds ? '' : 'The sample prices are invented. '}Press Ctrl-C to stop.`);
 
-  // Runs until a signal arrives.
-  await new Promise(() => {});
+  // Runs until Metro exits or a signal arrives.
+  await metroFailure;
 });

@@ -6,7 +6,7 @@ import { PROJECT_ROOT } from './paths.js';
 
 const POLL_INTERVAL_MS = 200;
 
-/** Starts Metro for a phone or simulator, and resolves to `{ url, stop }` once it listens. */
+/** Starts Metro for debug builds, and resolves to `{ url, exitPromise, stop }` once it listens. */
 export async function startMetro(port) {
   const child = spawn(
     process.execPath,
@@ -25,6 +25,7 @@ export async function startMetro(port) {
 
   return {
     url,
+    exitPromise,
     async stop() {
       child.kill();
       await exitPromise;

@@ -10,6 +10,7 @@ import { emulateBackButton } from './emulateBackButton.js';
 import { emulateNativeText } from './emulateNativeText.js';
 import { emulateOffline } from './emulateOffline.js';
 import { PhoneRoot } from './PhoneRoot.js';
+import { preventClippedScroll } from './preventClippedScroll.js';
 
 const loadFonts = () => Promise.all([...document.fonts].map((font) => font.load()));
 
@@ -26,6 +27,7 @@ async function startPhone({ backend, deviceState, textScale = 1, databaseFiles }
 
   emulateOffline(controls);
   emulateNativeText(textScale);
+  preventClippedScroll();
   const pressBack = emulateBackButton();
   await Promise.all([loadFonts(), sqlite.importFiles(databaseFiles ?? [])]);
 

@@ -8,6 +8,7 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'tile', foreground: 'primary' },
   danger: { background: 'dangerSurface', foreground: 'danger' },
+  dangerPrimary: { background: 'danger', foreground: 'surface' },
   plain: { foreground: 'primary' },
   onCamera: { background: 'cameraControl', foreground: 'onHeader' },
   onCameraPrimary: { background: 'brandSurface', foreground: 'brand' },

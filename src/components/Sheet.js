@@ -5,9 +5,9 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { createStyles, getBottomPadding, radii, spacing } from '../theme/index.js';
@@ -50,6 +50,10 @@ export function Sheet({ onClose, snapPoints, footer, hasBackdrop = true, childre
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useBackButton(onClose, isFocused);
+  // A keyboard that was opened for the screen behind would cover the sheet.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   if (!isFocused) {
     return null;

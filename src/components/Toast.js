@@ -50,14 +50,24 @@ export function Toast() {
         <Animated.View
           testID="toast"
           entering={FadeIn.duration(150)}
-          style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+          style={[
+            styles.toast,
+            !toast.undoAction && styles.passive,
+            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
         >
-          <AppText variant="label" color="onInverse" numberOfLines={3} style={styles.message}>
+          <AppText
+            variant="label"
+            color="onInverse"
+            isCompact
+            numberOfLines={3}
+            style={styles.message}
+          >
             {message}
           </AppText>
           {toast.undoAction && (
             <Touchable onPress={undo} style={styles.undo}>
-              <AppText variant="label" color="onInverseAccent">
+              <AppText variant="label" color="onInverseAccent" isCompact>
                 {t('common.undo')}
               </AppText>
             </Touchable>
@@ -80,6 +90,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 14 },
   undo: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

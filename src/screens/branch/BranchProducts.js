@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { TextField } from '../../components/TextField.js';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery.js';
+import { useReportedFlag } from '../../hooks/useReportedFlag.js';
 import { spacing } from '../../theme/index.js';
 import { BranchProductRow } from './BranchProductRow.js';
 
@@ -36,7 +37,13 @@ function CategoryFilter({ category, onChange }) {
 }
 
 /** What a branch stocks, or only its promotions, with search and a category filter. */
-export function BranchProducts({ branch, header, isPromotedOnly, onOpenProduct }) {
+export function BranchProducts({
+  branch,
+  header,
+  isPromotedOnly,
+  onSearchingChange,
+  onOpenProduct,
+}) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState({ query: '', category: null, limit: PAGE_SIZE });
   const changeFilter = (changes) => setFilter({ ...filter, limit: PAGE_SIZE, ...changes });
@@ -46,6 +53,8 @@ export function BranchProducts({ branch, header, isPromotedOnly, onOpenProduct }
       [branch.id, isPromotedOnly, filter],
     ),
   );
+  const [isFocused, setIsFocused] = useState(false);
+  useReportedFlag(isFocused || filter.query !== '', onSearchingChange);
   const isFiltered = filter.query !== '' || filter.category !== null;
 
   return (
@@ -72,6 +81,8 @@ export function BranchProducts({ branch, header, isPromotedOnly, onOpenProduct }
             maxLength={MAX_ITEM_NAME_LENGTH}
             returnKeyType="search"
             value={filter.query}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             onChangeText={(query) => changeFilter({ query })}
           />
           <CategoryFilter

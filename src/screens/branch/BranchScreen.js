@@ -21,12 +21,14 @@ function BranchContent({ branch }) {
   const { t } = useTranslation();
   const hasItems = useSelector(selectItemCount) > 0;
   const [section, setSection] = useState(hasItems ? 'list' : 'products');
+  // The search field moves to the top while in use, where the keyboard cannot cover it.
+  const [isSearching, setIsSearching] = useState(false);
   const [openBarcode, setOpenBarcode] = useState(null);
 
   const header = (
     <>
       <PriceStatus />
-      <BranchInfo branch={branch} />
+      {!isSearching && <BranchInfo branch={branch} />}
       <ChipGroup>
         {SECTIONS.map((option) => (
           <Chip
@@ -46,7 +48,11 @@ function BranchContent({ branch }) {
       {section === 'list' ? (
         <BranchBasket {...listProps} />
       ) : (
-        <BranchProducts {...listProps} isPromotedOnly={section === 'promotions'} />
+        <BranchProducts
+          {...listProps}
+          onSearchingChange={setIsSearching}
+          isPromotedOnly={section === 'promotions'}
+        />
       )}
       {openBarcode !== null && (
         <ProductPanel barcode={openBarcode} onClose={() => setOpenBarcode(null)} />

@@ -37,7 +37,10 @@ function useRevealAddition(listRef, rows, isLoaded) {
     const index = rows.findIndex((row) => row.key === addition?.id);
     if (isLoaded && index >= 0 && !revealedAdditions.has(addition)) {
       revealedAdditions.add(addition);
-      listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+      const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+      if (index < startIndex || index >= endIndex) {
+        listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+      }
     }
   }, [addition, isLoaded, listRef, rows]);
 }

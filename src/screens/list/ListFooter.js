@@ -13,9 +13,28 @@ import { Tag, TagRow } from '../../components/Tag.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { selectCheapestBranch } from '../../store/basketSelectors.js';
+import { selectBasket, selectCheapestBranch } from '../../store/basketSelectors.js';
+import { selectCurrentBranch } from '../../store/branchSelectors.js';
 import { selectCustomCount } from '../../store/listSelectors.js';
 import { createStyles, radii, spacing } from '../../theme/index.js';
+
+/** The total at the branch that the shopper marked, when that is not the cheapest one. */
+function CurrentBranchTag({ cheapestBranch }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const currentBranch = useSelector(selectCurrentBranch);
+  const { branchTotals, branchIndexes } = useSelector(selectBasket);
+  const { total, pricedCount, missingCount } =
+    branchTotals[branchIndexes.get(currentBranch?.id)] ?? {};
+  if (!pricedCount || currentBranch === cheapestBranch) {
+    return null;
+  }
+  const label = joinParts(
+    t('list.currentBranchTotal', { total: formatPrice(total) }),
+    missingCount > 0 && t('basket.missingCount', { count: missingCount }),
+  );
+  return <Tag icon="location" label={label} />;
+}
 
 function CheapestTotal({ branchTotal: { branch, total, missingCount } }) {
   const { t } = useTranslation();
@@ -40,6 +59,7 @@ function CheapestTotal({ branchTotal: { branch, total, missingCount } }) {
       </AppText>
       <TagRow>
         <PriceDateTag branch={branch} />
+        <CurrentBranchTag cheapestBranch={branch} />
       </TagRow>
     </>
   );

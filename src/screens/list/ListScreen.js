@@ -16,7 +16,7 @@ export function ListScreen() {
   const addField = useAddField();
   const [openItemId, setOpenItemId] = useState(null);
   const closeItem = useCallback(() => setOpenItemId(null), []);
-  const isTyping = addField.text !== '';
+  const isTyping = addField.text.trim() !== '';
 
   return (
     <Screen>

@@ -6,6 +6,7 @@ import { getItemKey } from '../../../core/listItem.js';
 import { matchesQuery } from '../../../core/text.js';
 import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
+import { PriceStatus } from '../../components/PriceStatus.js';
 import { Row } from '../../components/Row.js';
 import { ScreenBody } from '../../components/Screen.js';
 import { IconTile } from '../../components/Tiles.js';
@@ -74,6 +75,7 @@ export function Suggestions({ addField }) {
   return (
     <ScreenBody>
       {errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      {products.length > 0 && <PriceStatus />}
       {entries.length > 0 && (
         <Card>
           <Row

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ITEM_NAME_LENGTH } from '../../../core/limits.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { PriceStatus } from '../../components/PriceStatus.js';
 import { Sheet, SheetBody, SheetTextInput } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
@@ -26,6 +27,7 @@ function PickerSearch({ initialQuery, onSelect }) {
         value={query}
         onChangeText={setQuery}
       />
+      <PriceStatus />
       {products.length > 0 && (
         <Card>
           {products.map((product) => (

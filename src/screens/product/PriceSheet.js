@@ -30,7 +30,7 @@ function useComparison(offers, quantity) {
   );
 }
 
-function OfferList({ product, offers, quantity, onClose, children }) {
+function OfferList({ product, offers, quantity, onTypingChange, onClose, children }) {
   const { t } = useTranslation();
   const { formatChainName, formatPrice } = useFormatters();
   const comparison = useComparison(offers, quantity);
@@ -65,7 +65,12 @@ function OfferList({ product, offers, quantity, onClose, children }) {
           {comparison === null ? (
             <NotStockedNotice offers={offers} />
           ) : (
-            <PriceSummary comparison={comparison} product={product} quantity={quantity} />
+            <PriceSummary
+              onTypingChange={onTypingChange}
+              comparison={comparison}
+              product={product}
+              quantity={quantity}
+            />
           )}
         </View>
       }

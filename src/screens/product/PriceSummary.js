@@ -12,6 +12,7 @@ import { selectCurrentBranch } from '../../store/branchSelectors.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { CurrentBranchDialog } from './CurrentBranchDialog.js';
 import { PriceRangeBar } from './PriceRangeBar.js';
+import { useReportedFlag } from '../../hooks/useReportedFlag.js';
 
 function getVerdictKey({ branchCount, lowestTotal, highestTotal, saving }, isAtReference) {
   if (branchCount === 1) {
@@ -27,11 +28,12 @@ function getVerdictKey({ branchCount, lowestTotal, highestTotal, saving }, isAtR
 }
 
 /** The answer: the lowest price, what it saves, and where the reference branch is in the range. */
-export function PriceSummary({ comparison, product, quantity }) {
+export function PriceSummary({ comparison, product, quantity, onTypingChange }) {
   const { t } = useTranslation();
   const { formatBranchName, formatPrice } = useFormatters();
   const currentBranch = useSelector(selectCurrentBranch);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useReportedFlag(isPickerOpen, onTypingChange);
   const { branchCount, lowestTotal, highestTotal, reference, saving } = comparison;
   const isAtReference = reference.branch.id === currentBranch?.id;
   const quantityText = product.isWeighted

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectListedQuantity } from '../../store/listSelectors.js';
@@ -7,6 +7,7 @@ import { AddToListBar } from './AddToListBar.js';
 import { PriceSheet } from './PriceSheet.js';
 import { UnknownProductSheet } from './UnknownProductSheet.js';
 import { useProductOffers } from './useProductOffers.js';
+import { useReportedFlag } from '../../hooks/useReportedFlag.js';
 
 /**
  * The panel for one barcode: its prices, or the reason there are none, with "Add to list".
@@ -20,11 +21,7 @@ export function ProductPanel({ barcode, onClose, onEditingChange, hasBackdrop })
   const [quantity, setQuantity] = useState(1);
   const [isTyping, setIsTyping] = useState(false);
 
-  const isEditing = isTyping || quantity !== 1;
-  useEffect(() => {
-    onEditingChange?.(isEditing);
-    return () => onEditingChange?.(false);
-  }, [isEditing, onEditingChange]);
+  useReportedFlag(isTyping || quantity !== 1, onEditingChange);
 
   if (result === undefined) {
     return null;
@@ -35,7 +32,7 @@ export function ProductPanel({ barcode, onClose, onEditingChange, hasBackdrop })
     dispatch(addItemWithToast({ ...entry, quantity }));
     onClose();
   };
-  const sheetProps = { quantity, hasBackdrop, onClose };
+  const sheetProps = { quantity, hasBackdrop, onClose, onTypingChange: setIsTyping };
 
   if (product === undefined) {
     return (
@@ -43,7 +40,7 @@ export function ProductPanel({ barcode, onClose, onEditingChange, hasBackdrop })
         {...sheetProps}
         barcode={result.barcode}
         onQuantityChange={setQuantity}
-        onTypingChange={setIsTyping}
+
         onAdd={(name) => addToList({ name })}
       />
     );

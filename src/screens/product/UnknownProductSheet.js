@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatBarcode, isInStoreBarcode } from '../../../core/barcode.js';
@@ -11,6 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNameField } from '../../hooks/useNameField.js';
 import { selectPriceAvailability } from '../../store/statusSelectors.js';
 import { AddToListBar } from './AddToListBar.js';
+import { useReportedFlag } from '../../hooks/useReportedFlag.js';
 
 function Explanation({ barcode }) {
   const { t } = useTranslation();
@@ -37,8 +38,7 @@ function CustomItemForm({ quantity, onQuantityChange, onTypingChange, onAdd }) {
   const { t } = useTranslation();
   const { fieldProps, submit } = useNameField({ maxLength: MAX_ITEM_NAME_LENGTH, onSubmit: onAdd });
   const [isFocused, setIsFocused] = useState(false);
-  const isTyping = isFocused || fieldProps.value !== '';
-  useEffect(() => onTypingChange(isTyping), [isTyping, onTypingChange]);
+  useReportedFlag(isFocused || fieldProps.value !== '', onTypingChange);
 
   return (
     <>

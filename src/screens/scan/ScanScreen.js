@@ -25,6 +25,11 @@ export function ScanScreen() {
     onRead: openPanel,
   });
 
+  // Another app may have released the camera by the time the shopper returns.
+  if (cameraErrorCode === 'failed' && !isVisible) {
+    setCameraErrorCode(null);
+  }
+
   const hasCamera = permission.status === 'granted' && cameraErrorCode === null;
   const openManualEntry = () => {
     closePanel();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+
 import { useDispatch } from 'react-redux';
 import { parseBarcode } from '../../../core/barcode.js';
 import { MAX_ITEM_NAME_LENGTH } from '../../../core/limits.js';
@@ -22,11 +22,6 @@ export function SearchScreen({ route }) {
   const { barcode, openPanel, closePanel } = useScanPanel();
   const typedBarcode = parseBarcode(query).barcode;
 
-  function openProduct(selectedBarcode) {
-    Keyboard.dismiss();
-    openPanel(selectedBarcode);
-  }
-
   function addCustomItem() {
     dispatch(addItemWithToast({ name: query }));
     setQuery('');
@@ -36,7 +31,7 @@ export function SearchScreen({ route }) {
     <Button
       icon="barcode-outline"
       label={t('scan.manualEntry.submit')}
-      onPress={() => openProduct(typedBarcode)}
+      onPress={() => openPanel(typedBarcode)}
     />
   ) : (
     <Button
@@ -59,16 +54,16 @@ export function SearchScreen({ route }) {
           returnKeyType="search"
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={() => typedBarcode && openProduct(typedBarcode)}
+          onSubmitEditing={() => typedBarcode && openPanel(typedBarcode)}
         />
       </Header>
       {cleanText(query) === '' ? (
-        <RecentScans onSelect={openProduct} />
+        <RecentScans onSelect={openPanel} />
       ) : (
         <ProductSearchResults
           query={query}
           noResultsAction={noResultsAction}
-          onSelect={(product) => openProduct(product.barcode)}
+          onSelect={(product) => openPanel(product.barcode)}
         />
       )}
       {barcode !== null && <ProductPanel barcode={barcode} onClose={closePanel} />}

@@ -11,7 +11,7 @@ export function DeleteAllDialog({ onConfirm, onClose }) {
       message={t('settings.deleteAll.message')}
       onClose={onClose}
     >
-      <Button variant="danger" label={t('settings.deleteAll.confirm')} onPress={onConfirm} />
+      <Button variant="dangerPrimary" label={t('settings.deleteAll.confirm')} onPress={onConfirm} />
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );

@@ -15,7 +15,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
 import { radii, spacing, useTheme } from '../../theme/index.js';
 import { createClusterIndex, getPins, getSeparatingBounds } from './clusterBranches.js';
-import { Pin } from './Pin.js';
+import { BranchPin, ClusterPin } from './Pin.js';
 
 function getCircleBounds(location) {
   const [southWest, northEast] = getBoundsOfDistance(location, location.radiusKm * 1000);
@@ -56,27 +56,27 @@ export function BranchMap({ branches, location }) {
   const clusterIndex = useMemo(() => createClusterIndex(branches), [branches]);
   const pins = useMemo(() => getPins(clusterIndex, bounds, width), [clusterIndex, bounds, width]);
 
-  function createMarker({ id, lat, lng, branches: [branch, ...otherBranches] }) {
-    const count = otherBranches.length + 1;
-    return count === 1
+  function createMarker({ branches: pinBranches, ...point }) {
+    const [{ chain }] = pinBranches;
+    return pinBranches.length === 1
       ? {
-          id,
-          lat,
-          lng,
-          accessibilityLabel: formatBranchName(branch),
-          element: <Pin label={formatChainName(branch.chain)} colour={branch.chain.colour} />,
+          ...point,
+          accessibilityLabel: formatBranchName(pinBranches[0]),
+          element: <BranchPin label={formatChainName(chain)} colour={chain.colour} />,
         }
       : {
-          id,
-          lat,
-          lng,
-          accessibilityLabel: t('common.branchCount', { count }),
-          element: <Pin label={String(count)} />,
+          ...point,
+          accessibilityLabel: t('common.branchCount', { count: pinBranches.length }),
+          element: <ClusterPin branches={pinBranches} />,
         };
   }
 
   function openPin(pinId) {
-    const pinBranches = pins.find((pin) => pin.id === pinId).branches;
+    // A press can arrive for a pin that a zoom has just replaced.
+    const pinBranches = pins.find((pin) => pin.id === pinId)?.branches;
+    if (pinBranches === undefined) {
+      return;
+    }
     const separatingBounds = getSeparatingBounds(pinBranches);
     if (pinBranches.length === 1) {
       navigation.navigate('Branch', { branchId: pinBranches[0].id });

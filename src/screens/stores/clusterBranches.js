@@ -1,8 +1,8 @@
 import { getBounds } from 'geolib';
 import Supercluster from 'supercluster';
 
-/** Pins closer than this many points merge. It is about the width of a pin with a chain's name. */
-const CLUSTER_RADIUS = 64;
+/** Pins closer than this many points merge, so that each keeps room for a thumb. */
+const CLUSTER_RADIUS = 40;
 const TILE_SIZE = 256;
 const MAX_ZOOM = 20;
 /** Branches within this many degrees (about 30 m) stay one cluster however far the map zooms. */

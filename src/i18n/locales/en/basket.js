@@ -4,7 +4,7 @@ export const basket = {
   allBranches: 'All branches',
   byTotal: 'By total',
   byDistance: 'By distance',
-  coverage: '{{pricedCount}} of {{productCount}}',
+  coverage: '{{pricedCount}} of {{productCount}} priced',
   partial: 'partial basket',
   missingCount_zero: 'nothing missing',
   missingCount_one: '1 missing',

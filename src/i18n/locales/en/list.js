@@ -42,6 +42,7 @@ export const list = {
   customItem: 'Your own item · no price',
   notSoldNearby: 'Not sold nearby',
   noPrice: 'No price',
+  currentBranchTotal: 'At your branch: {{total}}',
   noTotal: 'No priced items yet',
   unpricedCount: '{{customCount}} unpriced',
   unpricedNotice_one: '1 item has no price',

@@ -45,7 +45,7 @@ export const units = {
   },
 };
 
-export const dates = { today: 'היום ב־{{time}}', other: '{{date}}, {{time}}' };
+export const dates = { today: 'היום ב־{{time}}', other: '{{date}} ב־{{time}}' };
 
 export const categories = {
   produce: 'פירות וירקות',

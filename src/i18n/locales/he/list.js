@@ -46,6 +46,7 @@ export const list = {
   customItem: 'פריט משלי · ללא מחיר',
   notSoldNearby: 'לא נמכר בסביבה',
   noPrice: 'ללא מחיר',
+  currentBranchTotal: 'בסניף שלכם: {{total}}',
   noTotal: 'עוד אין פריטים עם מחיר',
   unpricedCount: '{{customCount}} ללא מחיר',
   unpricedNotice_one: 'לפריט אחד אין מחיר',

@@ -6,6 +6,8 @@ import { cleanText } from './text.js';
 //   rami-levy:1501     an internal code, valid in one chain only
 
 const SCANNABLE_LENGTHS = [8, 12, 13];
+/** The numeric keypad of a phone set to Arabic types these. */
+const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 const PRODUCE_NAMESPACE = 'produce';
 
 /** Returns the canonical form of a digit string. Chains and cameras differ in leading zeros. */
@@ -32,7 +34,9 @@ export function hasValidCheckDigit(digits) {
  * Returns `{ barcode }`, or `{ error }` with `characters`, `length` or `checkDigit`.
  */
 export function parseBarcode(input) {
-  const digits = cleanText(input).replace(/[\s\u05be\u2010-\u2015-]/g, '');
+  const digits = cleanText(input)
+    .replace(/[\s\u05be\u2010-\u2015-]/g, '')
+    .replace(/[\u0660-\u0669]/g, (digit) => ARABIC_DIGITS.indexOf(digit));
   if (/\D/.test(digits)) {
     return { error: 'characters' };
   }

@@ -1,4 +1,4 @@
-import { scaleAgorot, subtractAgorot, sumAgorot } from './money.js';
+import { negateAgorot, scaleAgorot, sumAgorot } from './money.js';
 import { priceOffers } from './promotion.js';
 
 /**
@@ -16,7 +16,7 @@ import { priceOffers } from './promotion.js';
  */
 
 function findNextExpiry(pricings) {
-  const expiryTimes = [...new Set(pricings)]
+  const expiryTimes = pricings
     .flatMap((pricing) => pricing.appliedPromotions)
     .filter((promotion) => promotion.endsAt !== null)
     .map((promotion) => Date.parse(promotion.endsAt));
@@ -30,7 +30,8 @@ function priceLine({ barcode, quantity, offers }, branches, branchIndexes, now) 
   offersInRange.forEach((offer, index) => {
     totals[branchIndexes.get(offer.branchId)] = pricings[index].total;
   });
-  const lowestTotal = Math.min(...pricings.map((pricing) => pricing.total));
+  const distinctPricings = [...new Set(pricings)];
+  const lowestTotal = Math.min(...distinctPricings.map((pricing) => pricing.total));
   const cheapest =
     pricings.length === 0
       ? null
@@ -38,7 +39,7 @@ function priceLine({ barcode, quantity, offers }, branches, branchIndexes, now) 
           branch: branches[totals.indexOf(lowestTotal)],
           unitPrice: scaleAgorot(lowestTotal, 1, quantity),
         };
-  const validity = { offers, pricedAt: now, validUntil: findNextExpiry(pricings) };
+  const validity = { offers, pricedAt: now, validUntil: findNextExpiry(distinctPricings) };
   return { barcode, quantity, totals, stockCount: pricings.length, cheapest, ...validity };
 }
 
@@ -68,10 +69,7 @@ export function replaceLines(basket, lines) {
     const addedAmounts = getAmounts(addedLines, branchIndex);
     const removedAmounts = getAmounts(removedLines, branchIndex);
     const pricedCount = previous.pricedCount + addedAmounts.length - removedAmounts.length;
-    const total = removedAmounts.reduce(
-      subtractAgorot,
-      sumAgorot([previous.total, ...addedAmounts]),
-    );
+    const total = sumAgorot([previous.total, ...addedAmounts, ...removedAmounts.map(negateAgorot)]);
     return {
       branch: previous.branch,
       total,

@@ -1,6 +1,13 @@
 import { hasOldPrices } from './freshness.js';
 import { subtractAgorot } from './money.js';
-import { getOfferKey, priceOffers } from './promotion.js';
+import { getActivePromotions, priceOffers } from './promotion.js';
+
+/** Returns a string that is equal for offers with the same price and running promotions. */
+function getOfferKey(offer, now) {
+  return offer.promotions.length === 0
+    ? String(offer.price)
+    : [offer.price, ...getActivePromotions(offer, now).flatMap(Object.values)].join(' ');
+}
 
 /** Collapses the rows of one chain with the same offer into the nearest, keeping their order. */
 function groupRows(rows, currentBranchId, now) {
@@ -11,7 +18,7 @@ function groupRows(rows, currentBranchId, now) {
     const key =
       branch.id === currentBranchId
         ? branch.id
-        : `${branch.chainId} ${priceDate} ${getOfferKey(offer)}`;
+        : `${branch.chainId} ${priceDate} ${getOfferKey(offer, now)}`;
     if (groupsByKey.has(key)) {
       groupsByKey.get(key).otherBranches.push(branch);
     } else {

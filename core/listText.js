@@ -1,57 +1,64 @@
-import { MAX_ITEM_NAME_LENGTH, MAX_PASTED_ITEM_COUNT, MAX_QUANTITY } from './limits.js';
+import { MAX_ITEM_NAME_LENGTH, MAX_PASTED_ITEM_COUNT } from './limits.js';
+import { splitQuantity } from './quantityText.js';
 import { cleanText } from './text.js';
 
-const MAX_TEXT_LENGTH = MAX_PASTED_ITEM_COUNT * MAX_ITEM_NAME_LENGTH;
+/** Leaves room for a bullet, a quantity or a chat prefix on each line. */
+const MAX_TEXT_LENGTH = 2 * MAX_PASTED_ITEM_COUNT * MAX_ITEM_NAME_LENGTH;
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
-/** A comma or semicolon, unless it is inside a number such as "1,5". */
-const ITEM_SEPARATOR = /[,;](?!\d)|(?<!\d)[,;]/;
+const HAS_CONTENT = /[^\s!-/:-@[-`{-~–—•·\u200b-\u200f]/;
 
 /** "[10.1.2027, 19:42] Name: " or "10/01/2027, 19:42 - Name: ", as chats copy and export them. */
 const CHAT_PREFIX =
-  /^(?:\[[\d\s.,:/apm]{8,}\]|[\d./]{6,},? \d{1,2}:\d{2}(?: [ap]m)? -) [^:]{1,60}: ?/i;
-const BULLET = /^(?:[-–—•·●○◦▪■□*+>☐⬜🔹🔸👉]\ufe0f?\s*|\[ ?\]\s*|\d{1,3}[.)](?!\d)\s*)+/u;
-const CHECK_MARK = /^(?:[✓✔☑✅]\ufe0f?|\[x\])\s*/iu;
-const EMPHASIS = /^([*_])(.+)\1$/;
-const HAS_CONTENT = /[^\s!-/:-@[-`{-~–—•·\u200b-\u200f]/;
+  /^(?:\[\d[\d .,:/]{7,22}[^\]]{0,20}\]|[\d./]{6,10},? \d{1,2}:\d{2}(?: \S{2,6})? -) [^:]{1,60}: ?/;
+/** "<Media omitted>" and "<This message was edited>". */
+const CHAT_NOTE = / ?<[^<>]{1,40}>$/;
 
-const QUANTITY_PATTERNS = [
-  /^(?<name>.+) (?:[x×*]|כפול) ?(?<quantity>\d+)$/i,
-  /^(?<name>.*[א-ת%])[x×*](?<quantity>\d+)$/i,
-  /^(?<name>.+) (?<quantity>\d+) ?[x×]$/i,
-  /^(?<name>.+) \((?<quantity>\d+)\)$/,
-  /^(?<name>.+?)(?: [-–]|:) (?<quantity>\d+)$/,
-  /^[x×] ?(?<quantity>\d+) (?<name>.+)$/i,
-  /^(?<quantity>\d+) ?(?:[×*] ?|x |x(?=[א-ת]))(?<name>[^\d\s].*)$/i,
-  /^(?<quantity>\d+) (?:יח['׳]?|יחידות|חבילות|pcs|packs(?: of)?) (?<name>.+)$/i,
-];
-const LEADING_NUMBER = /^(?<quantity>\d+)(?: [-–])? (?<name>\D.*)$/;
-/** After these words a leading number is a size or part of a name: "500 גרם גבינה", "7 up". */
-const SIZE_WORD =
-  /^(?:%|אחוז|גר(?:ם|['׳])?|ג['׳]|מ["״]?ל|ליטר(?:ים)?|g|grams?|ml|l|lit(?:er|re)s?|oz|percent|up|אפ|days)(?: |$)/i;
-/** "12 ביצים" is one carton of twelve. */
-const EGG_CARTON = /^(?:6|12|18|30) (?:ביצים|eggs)/i;
+const BULLET =
+  /^(?:[-–—⁃‣•·●○◦▪▫■□*+>☐◻⬜🔹🔸👉]\ufe0f? ?|\[ ?\] ?|\d{1,3}(?:[.)](?!\d)|- |\ufe0f?\u20e3) ?)+/u;
+const CHECK_MARK = /^(?:[✓✔☑☒✅]\ufe0f?|\[x\]) ?| ?[✓✔☑✅]\ufe0f?$/giu;
+const EMPHASIS = /^([*_])(\S.*)\1(:?)$/;
+const STRIKETHROUGH = /^~(.+)~$/;
 
-function splitQuantity(text) {
-  const leadingNumber = LEADING_NUMBER.exec(text);
-  const isLeadingCount =
-    leadingNumber && !SIZE_WORD.test(leadingNumber.groups.name) && !EGG_CARTON.test(text);
-  const match =
-    QUANTITY_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ??
-    (isLeadingCount && leadingNumber);
-  const quantity = Number(match?.groups?.quantity);
-  return quantity >= 1 && quantity <= MAX_QUANTITY
-    ? { name: match.groups.name.trim(), quantity }
-    : { name: text, quantity: 1 };
+const TITLE =
+  /^(?:רשימת קניות|רשימה|קניות|לקנות|(?:shopping|grocery) list|groceries)(?: לסופר| לשבת)?[^a-zא-ת\d]*$/i;
+/** The "ירקות: " of "ירקות: עגבניות, בצל". */
+const INLINE_HEADING = /^[^:,]{1,30}: (?!\d+(?:,|$))/;
+/** A comma or semicolon, unless it is inside a number such as "1,5" or inside parentheses. */
+const ITEM_SEPARATOR = /(?:[,;،](?!\d)|(?<!\d)[,;،])(?![^()]{0,60}\))/;
+/** Text such as "3%" or "250 גרם", which describes the item before its comma. */
+const AMOUNT = /^x?[\d.,]+ ?(?:%|אחוז|גרם|קילו|ק["״]?ג|ליטר|יח['׳]?|יחידות|g|kg|ml|l)?$/i;
+
+const removeEmphasis = (text) => text.replace(EMPHASIS, '$2$3');
+
+/** Returns a line's `text` without its decoration, and whether it is `checked` or `isBulleted`. */
+function readLine(line) {
+  const message = removeEmphasis(cleanText(line).replace(CHAT_PREFIX, '').replace(CHAT_NOTE, ''));
+  const markedText = message.replace(BULLET, '');
+  const text = markedText.replace(CHECK_MARK, '').replace(STRIKETHROUGH, '$1');
+  return { text: removeEmphasis(text), checked: text !== markedText, isBulleted: text !== message };
 }
 
-function removeDecoration(line) {
-  return cleanText(line).replace(CHAT_PREFIX, '').replace(EMPHASIS, '$2').replace(BULLET, '');
+/** Splits a sentence such as "חלב, 3%, לחם." into the text of each item. */
+function splitItems(text) {
+  const itemTexts = [];
+  for (const part of text.split(ITEM_SEPARATOR).map((untrimmed) => untrimmed.trim())) {
+    itemTexts.push(
+      AMOUNT.test(part) && itemTexts.length > 0 ? `${itemTexts.pop()}, ${part}` : part,
+    );
+  }
+  return itemTexts.length === 1
+    ? itemTexts
+    : itemTexts.map((itemText) => itemText.replace(INLINE_HEADING, '').replace(/\.$/, ''));
 }
 
-/** Reads one item as `{ name, quantity, checked }`, without its bullet or check mark. */
-export function parseListLine(line) {
-  const text = removeDecoration(line);
-  return { ...splitQuantity(text.replace(CHECK_MARK, '')), checked: CHECK_MARK.test(text) };
+function readEntries({ text, checked, isBulleted }) {
+  return (isBulleted ? [text] : splitItems(text))
+    .filter((itemText) => HAS_CONTENT.test(itemText))
+    .map((itemText) => ({ ...splitQuantity(itemText), checked }));
+}
+
+function isHeading({ text, isBulleted }) {
+  return text.endsWith(':') || (!isBulleted && TITLE.test(text));
 }
 
 export function hasLineBreak(text) {
@@ -59,20 +66,21 @@ export function hasLineBreak(text) {
 }
 
 /**
- * Reads typed or pasted text: one item a line, or a single line of items between commas. Among
- * several lines, one that ends with a colon is a heading. Returns `{ entries }`, or `{ error }`
- * with `tooManyItems` or `nameTooLong`.
+ * Reads typed or pasted text. A bulleted line is one item, and any other may hold several between
+ * commas. Among several lines, headings are skipped. Returns `{ entries }`, each
+ * `{ name, quantity, checked }`, or `{ error }` with `tooManyItems` or `nameTooLong`.
  */
 export function parseListText(text) {
   if (text.length > MAX_TEXT_LENGTH) {
     return { error: 'tooManyItems' };
   }
-  const lines = text.split(LINE_BREAK).filter((line) => HAS_CONTENT.test(line));
-  const itemTexts =
-    lines.length === 1
-      ? removeDecoration(lines[0]).split(ITEM_SEPARATOR)
-      : lines.filter((line) => !removeDecoration(line).endsWith(':'));
-  const entries = itemTexts.map(parseListLine).filter((entry) => HAS_CONTENT.test(entry.name));
+  const lines = text
+    .split(LINE_BREAK)
+    .filter((line) => HAS_CONTENT.test(line))
+    .map(readLine);
+  const entries = lines
+    .filter((line) => lines.length === 1 || !isHeading(line))
+    .flatMap(readEntries);
   if (entries.length > MAX_PASTED_ITEM_COUNT) {
     return { error: 'tooManyItems' };
   }
@@ -82,8 +90,8 @@ export function parseListText(text) {
 }
 
 function formatListLine({ name, quantity, checked }) {
-  // A name that would itself be read as having a quantity needs an explicit one.
-  const hasQuantity = quantity > 1 || splitQuantity(name).name !== name;
+  // An explicit quantity keeps a name from being read as a heading or as having a quantity.
+  const hasQuantity = quantity > 1 || name.endsWith(':') || splitQuantity(name).name !== name;
   return `${checked ? '✓' : '•'} ${name}${hasQuantity ? ` × ${quantity}` : ''}`;
 }
 

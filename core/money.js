@@ -25,7 +25,11 @@ export function formatShekels(agorot) {
 }
 
 export function sumAgorot(amounts) {
-  return Decimal.sum(0, ...amounts).toNumber();
+  return amounts.length <= 1 ? (amounts[0] ?? 0) : Decimal.sum(...amounts).toNumber();
+}
+
+export function negateAgorot(agorot) {
+  return 0 - agorot;
 }
 
 export function subtractAgorot(minuend, subtrahend) {
@@ -34,5 +38,10 @@ export function subtractAgorot(minuend, subtrahend) {
 
 /** Returns `agorot * numerator / denominator`, rounded half up to whole agorot. */
 export function scaleAgorot(agorot, numerator, denominator = 1) {
-  return roundToAgorot(new Decimal(agorot).times(numerator).dividedBy(denominator));
+  // Most calls price one unit, and a search makes thousands of them.
+  if (numerator === denominator) {
+    return agorot;
+  }
+  const product = new Decimal(agorot).times(numerator);
+  return roundToAgorot(denominator === 1 ? product : product.dividedBy(denominator));
 }

@@ -40,16 +40,22 @@ export function createPromotion({
   };
 }
 
-/** Returns the promotions of `offer` that have not ended at `now` and are below the regular price. */
-export function getActivePromotions(offer, now) {
-  return offer.promotions.filter(
-    (promotion) =>
-      (promotion.endsAt === null || now <= Date.parse(promotion.endsAt)) &&
-      promotion.bundlePrice < scaleAgorot(offer.price, promotion.bundleQuantity),
+function isActive(promotion, regularPrice, now) {
+  return (
+    (promotion.endsAt === null || now <= Date.parse(promotion.endsAt)) &&
+    promotion.bundlePrice < scaleAgorot(regularPrice, promotion.bundleQuantity)
   );
 }
 
+/** Returns the promotions of `offer` that have not ended at `now` and are below the regular price. */
+export function getActivePromotions(offer, now) {
+  return offer.promotions.filter((promotion) => isActive(promotion, offer.price, now));
+}
+
 function getCoveredQuantity(promotion, quantity) {
+  if (quantity < promotion.minQuantity) {
+    return 0;
+  }
   const eligibleQuantity = Math.min(quantity, promotion.maxQuantity ?? quantity);
   return eligibleQuantity - (eligibleQuantity % promotion.bundleQuantity);
 }
@@ -67,11 +73,13 @@ function applyPromotions(regularPrice, promotions, quantity) {
       remainingQuantity -= coveredQuantity;
     }
     // Units above a cap cost the regular price.
-    if (promotion.maxQuantity !== null && quantity > promotion.maxQuantity) {
+    if (coveredQuantity > 0 && promotion.maxQuantity !== null && quantity > promotion.maxQuantity) {
       break;
     }
   }
-  amounts.push(scaleAgorot(regularPrice, remainingQuantity));
+  if (remainingQuantity > 0) {
+    amounts.push(scaleAgorot(regularPrice, remainingQuantity));
+  }
   return { total: sumAgorot(amounts), appliedPromotions };
 }
 
@@ -81,9 +89,16 @@ function applyPromotions(regularPrice, promotions, quantity) {
  * Promotions with a condition never apply.
  */
 export function priceOffer(offer, quantity, now) {
-  const promotions = getActivePromotions(offer, now).filter(
-    (promotion) => promotion.condition === null && quantity >= promotion.minQuantity,
+  const regularPricing = { total: scaleAgorot(offer.price, quantity), appliedPromotions: [] };
+  const promotions = offer.promotions.filter(
+    (promotion) =>
+      promotion.condition === null &&
+      promotion.bundleQuantity <= quantity &&
+      isActive(promotion, offer.price, now),
   );
+  if (promotions.length === 0) {
+    return regularPricing;
+  }
   const bundles = promotions.filter((promotion) => promotion.bundleQuantity > 1);
   const discounts = promotions.filter((promotion) => promotion.bundleQuantity === 1);
   const combinations = [
@@ -92,10 +107,10 @@ export function priceOffer(offer, quantity, now) {
   ];
   return combinations
     .map((combination) => applyPromotions(offer.price, combination, quantity))
-    .reduce((cheapest, candidate) => (candidate.total < cheapest.total ? candidate : cheapest), {
-      total: scaleAgorot(offer.price, quantity),
-      appliedPromotions: [],
-    });
+    .reduce(
+      (cheapest, candidate) => (candidate.total < cheapest.total ? candidate : cheapest),
+      regularPricing,
+    );
 }
 
 /** Returns what anyone pays for one unit: the promotional price when there is one. */
@@ -103,21 +118,23 @@ export function getEffectivePrice(offer, now) {
   return priceOffer(offer, 1, now).total;
 }
 
-/** Returns a string that is equal for offers with the same price and promotion terms. */
-export function getOfferKey(offer) {
-  return offer.promotions.length === 0
-    ? String(offer.price)
-    : `${offer.price} ${JSON.stringify(offer.promotions)}`;
-}
-
-/** Returns `priceOffer`'s result for each of `offers`, computing identical offers once. */
+/**
+ * Returns `priceOffer`'s result for each of `offers`. Offers with one price and the same
+ * `promotions` array, as the catalog returns them for a chain, share one result.
+ */
 export function priceOffers(offers, quantity, now) {
-  const resultsByKey = new Map();
+  const resultsByPromotions = new Map();
   return offers.map((offer) => {
-    const key = getOfferKey(offer);
-    if (!resultsByKey.has(key)) {
-      resultsByKey.set(key, priceOffer(offer, quantity, now));
+    let resultsByPrice = resultsByPromotions.get(offer.promotions);
+    if (resultsByPrice === undefined) {
+      resultsByPrice = new Map();
+      resultsByPromotions.set(offer.promotions, resultsByPrice);
     }
-    return resultsByKey.get(key);
+    let result = resultsByPrice.get(offer.price);
+    if (result === undefined) {
+      result = priceOffer(offer, quantity, now);
+      resultsByPrice.set(offer.price, result);
+    }
+    return result;
   });
 }

@@ -1,7 +1,9 @@
-const DIACRITICS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const DIACRITICS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u064b-\u065f]/g;
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
 const QUOTES = /['"`\u00b4\u05f3\u05f4\u2018\u2019\u201c\u201d\u201e\u2032\u2033]/g;
-const SEPARATORS = /[^a-z0-9\u05d0-\u05ea\u0400-\u04ff\u0621-\u064a%.]+/g;
+/** Everything but digits and the letters of Latin, Hebrew and the other scripts. */
+const SEPARATORS = /[^a-z0-9%.\u05d0-\u05ea\u0370-\u058f\u0621-\u1fff\u3041-\ud7af]+/g;
 const NON_DECIMAL_POINTS = /\.(?!\d)|(^|\D)\./g;
 const FINAL_LETTERS = /[ךםןףץ]/g;
 const MEDIAL_FORMS = { ך: 'כ', ם: 'מ', ן: 'נ', ף: 'פ', ץ: 'צ' };

@@ -1,10 +1,10 @@
 import { openUserStorage } from './database/user/openUserStorage.js';
 import { createCatalog } from './services/createCatalog.js';
-import { setSnapshot } from './store/catalogSlice.js';
 import { createStore } from './store/createStore.js';
 import { startListOffers } from './store/listOffers.js';
 import { startPersistence } from './store/persistence.js';
 import { selectLanguage } from './store/settingsSlice.js';
+import { loadSnapshot } from './store/syncThunks.js';
 import { watchDevice } from './store/watchDevice.js';
 
 function followLanguage(store, i18n) {
@@ -26,7 +26,7 @@ export async function startApp(adapters, i18n) {
   ]);
   const services = { ...adapters, catalog, userStorage, i18n };
   const store = createStore(services);
-  store.dispatch(setSnapshot(await catalog.getSnapshot()));
+  await store.dispatch(loadSnapshot());
 
   const stopFunctions = [
     followLanguage(store, i18n),

@@ -2,10 +2,11 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const catalogSlice = createSlice({
   name: 'catalog',
-  // `progress` is set while a sync runs, and `errorCode` from a failed sync until the next one.
-  initialState: { snapshot: null, progress: null, errorCode: null },
+  // `syncId` and `progress` are set while a sync runs, and `errorCode` from a failure to the next sync.
+  initialState: { snapshot: null, syncId: null, progress: null, errorCode: null },
   reducers: {
-    beginSync(state) {
+    beginSync(state, { payload: syncId }) {
+      state.syncId = syncId;
       state.progress = {
         fraction: 0,
         completedBranchCount: 0,
@@ -18,16 +19,21 @@ export const catalogSlice = createSlice({
     setSyncProgress(state, { payload }) {
       state.progress = payload;
     },
-    setSnapshot: (state, { payload }) => ({ snapshot: payload, progress: null, errorCode: null }),
-    failSync(state, { payload }) {
+    /** The payload is the error code, or null. */
+    endSync(state, { payload: errorCode }) {
+      state.syncId = null;
       state.progress = null;
-      state.errorCode = payload;
+      state.errorCode = errorCode;
+    },
+    setSnapshot(state, { payload }) {
+      state.snapshot = payload;
     },
   },
 });
 
-export const { beginSync, setSyncProgress, setSnapshot, failSync } = catalogSlice.actions;
+export const { beginSync, setSyncProgress, endSync, setSnapshot } = catalogSlice.actions;
 
+export const selectSyncId = (state) => state.catalog.syncId;
 export const selectSnapshot = (state) => state.catalog.snapshot;
 export const selectSyncProgress = (state) => state.catalog.progress;
 export const selectIsSyncing = (state) => state.catalog.progress !== null;

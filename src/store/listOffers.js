@@ -2,7 +2,7 @@ import { createSelector, createSlice, freeze } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectSnapshot } from './catalogSlice.js';
 import { selectActiveItems } from './listSelectors.js';
-import { recoverCatalog } from './syncThunks.js';
+import { loadSnapshot, recoverCatalog } from './syncThunks.js';
 
 /** The offers of the active list's products by barcode, all from one snapshot. */
 export const listOffersSlice = createSlice({
@@ -11,6 +11,8 @@ export const listOffersSlice = createSlice({
   // A frozen value stops Immer from walking its thousands of offers.
   reducers: { setListOffers: (state, { payload }) => freeze(payload) },
 });
+
+const { setListOffers } = listOffersSlice.actions;
 
 export const selectListOffers = (state) => state.listOffers;
 
@@ -24,6 +26,7 @@ const selectListedBarcodes = createSelector(
 export function startListOffers(store, catalog) {
   let latestRequest = {};
   let loadedSnapshot = null;
+  let hasRecovered = false;
 
   async function loadOffers(request) {
     const { snapshot, barcodes } = request;
@@ -37,8 +40,15 @@ export function startListOffers(store, catalog) {
         keptOffers[barcode] ?? newOffers.get(barcode) ?? [],
       ]);
       loadedSnapshot = snapshot;
-      store.dispatch(listOffersSlice.actions.setListOffers(Object.fromEntries(entries)));
+      store.dispatch(setListOffers(Object.fromEntries(entries)));
     }
+  }
+
+  /** Shows no total rather than a partial one. Each sync repeats the query, so recovery runs once. */
+  function handleFailure() {
+    store.dispatch(setListOffers({}));
+    store.dispatch(hasRecovered ? loadSnapshot() : recoverCatalog());
+    hasRecovered = true;
   }
 
   function followState() {
@@ -46,9 +56,7 @@ export function startListOffers(store, catalog) {
     const request = { snapshot: selectSnapshot(state), barcodes: selectListedBarcodes(state) };
     if (!shallowEqual(request, latestRequest)) {
       latestRequest = request;
-      loadOffers(request).catch(
-        () => request === latestRequest && store.dispatch(recoverCatalog()),
-      );
+      loadOffers(request).catch(() => request === latestRequest && handleFailure());
     }
   }
 

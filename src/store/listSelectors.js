@@ -5,7 +5,8 @@ import { selectCategoryOrder, selectIsGrouped } from './settingsSlice.js';
 
 export const selectListItemsById = (state) => state.lists.listItems;
 export const selectListItem = (state, id) => state.lists.listItems[id];
-export const selectIsSorting = (state) => state.lists.isSorting;
+export const selectSortId = (state) => state.lists.sortId;
+export const selectIsSorting = (state) => selectSortId(state) !== null;
 
 /** `{ id }` of the item that was added last; a new object for each addition. */
 export const selectLastAddition = (state) => state.lists.lastAddition;

@@ -1,9 +1,15 @@
-import uuid from 'react-native-uuid';
 import { clampQuantity } from '../../core/limits.js';
 import { getItemKey, getListItemName } from '../../core/listItem.js';
+import { parseKilograms } from '../../core/quantityText.js';
 import { cleanText } from '../../core/text.js';
-import { rememberProductMatches } from './historySlice.js';
-import { selectActiveItems, selectActiveList, selectActiveListId } from './listSelectors.js';
+import { createId } from './createId.js';
+import { rememberProductMatches, selectCategoryOverrides } from './historySlice.js';
+import {
+  selectActiveItems,
+  selectActiveList,
+  selectActiveListId,
+  selectListItem,
+} from './listSelectors.js';
 import {
   addListItems,
   insertList,
@@ -55,7 +61,7 @@ export function createList(name) {
   return (dispatch, getState, { clock }) => {
     const createdAt = getTimestamp(clock);
     const list = {
-      id: uuid.v4(),
+      id: createId(),
       name: cleanText(name),
       createdAt,
       updatedAt: createdAt,
@@ -99,7 +105,7 @@ export function addItems(entries) {
     const listId = dispatch(ensureActiveList());
     const lastPosition = selectActiveItems(getState()).at(-1)?.position ?? 0;
     const listItems = entries.map(({ product, name, quantity = 1, checked = false }, index) => ({
-      id: uuid.v4(),
+      id: createId(),
       listId,
       ...(product ? getProductFields(product) : getCustomFields(name)),
       quantity: clampQuantity(quantity),
@@ -125,8 +131,8 @@ export function addItemWithToast(entry) {
 /** Adds an entry of the item history again. A product that left the catalog is added by name. */
 export function addHistoryItem({ barcode, name }, quantity) {
   return async (dispatch, getState, { catalog }) => {
-    const product = barcode && (await catalog.getProducts([barcode])).get(barcode);
-    dispatch(addItems([{ product, name, quantity }]));
+    const products = await catalog.getProducts(barcode ? [barcode] : []).catch(() => new Map());
+    dispatch(addItems([{ product: products.get(barcode), name, quantity }]));
   };
 }
 
@@ -162,19 +168,30 @@ export function deleteItems(listItems) {
   };
 }
 
+/** Returns `listItem` as `product`, keeping the category that the shopper chose for its name. */
+function matchItem(state, listItem, product) {
+  const categoryOverride = selectCategoryOverrides(state)[getItemKey(listItem)];
+  const categoryFields = categoryOverride &&
+    listItem.category === null && { category: categoryOverride.category, categorySource: 'manual' };
+  const kilograms = (product.isWeighted && parseKilograms(listItem.customName)) || 1;
+  const quantity = clampQuantity(listItem.quantity * kilograms);
+  return { ...listItem, ...getProductFields(product), ...categoryFields, quantity };
+}
+
 /** Turns custom items into products. `choices` are `[{ listItem, product }]`; null skips one. */
 export function applyProductMatches(choices) {
   return (dispatch, getState) => {
-    const listItems = choices
-      .filter(({ product }) => product !== null)
-      .map(({ listItem, product }) => ({ ...listItem, ...getProductFields(product) }));
+    const state = getState();
+    // An item may have been edited or deleted since its product was proposed.
+    const listItems = choices.flatMap(({ listItem: { id }, product }) => {
+      const listItem = selectListItem(state, id);
+      return product && listItem?.barcode === null ? matchItem(state, listItem, product) : [];
+    });
     const matches = choices.map(({ listItem, product }) => ({
       itemKey: getItemKey(listItem),
       barcode: product?.barcode ?? null,
     }));
     dispatch(rememberProductMatches(matches));
-    dispatch(
-      editActiveList(replaceListItems({ listId: selectActiveListId(getState()), listItems })),
-    );
+    dispatch(editActiveList(replaceListItems({ listId: selectActiveListId(state), listItems })));
   };
 }

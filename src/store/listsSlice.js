@@ -7,11 +7,14 @@ function activate(state, listId) {
 }
 
 /** Reads the state before the action, which avoids creating a draft for every item. */
+function getListItems(state, listId) {
+  return Object.values(original(state.listItems)).filter((listItem) => listItem.listId === listId);
+}
+
 function indexItemIds(state, listId) {
-  const listItems = Object.values(original(state.listItems)).filter(
-    (item) => item.listId === listId,
+  return new Map(
+    getListItems(state, listId).map((listItem) => [getItemKey(listItem), listItem.id]),
   );
-  return new Map(listItems.map((listItem) => [getItemKey(listItem), listItem.id]));
 }
 
 /** Stores `listItem`, or raises the quantity of the item in `idsByKey` that it duplicates. */
@@ -36,7 +39,7 @@ function updateItem(state, id, changes) {
 
 export const listsSlice = createSlice({
   name: 'lists',
-  initialState: { shoppingLists: {}, listItems: {}, isSorting: false, lastAddition: null },
+  initialState: { shoppingLists: {}, listItems: {}, sortId: null, lastAddition: null },
   reducers: {
     /** Adds a new or restored list with its items, and makes it the active one. */
     insertList(state, { payload: { list, listItems } }) {
@@ -51,10 +54,12 @@ export const listsSlice = createSlice({
       state.shoppingLists[listId].name = name;
     },
     setListUpdatedAt(state, { payload: { listId, updatedAt } }) {
-      state.shoppingLists[listId].updatedAt = updatedAt;
+      if (listId in state.shoppingLists) {
+        state.shoppingLists[listId].updatedAt = updatedAt;
+      }
     },
     removeList(state, { payload: listId }) {
-      indexItemIds(state, listId).forEach((id) => delete state.listItems[id]);
+      getListItems(state, listId).forEach(({ id }) => delete state.listItems[id]);
       delete state.shoppingLists[listId];
       const remainingLists = Object.values(state.shoppingLists);
       if (!remainingLists.some((list) => list.isActive)) {
@@ -90,8 +95,9 @@ export const listsSlice = createSlice({
     setManualCategory(state, { payload: { id, category } }) {
       updateItem(state, id, { category, categorySource: 'manual' });
     },
-    setSorting(state, { payload }) {
-      state.isSorting = payload;
+    /** The payload identifies the pending AI sort, and is null when there is none. */
+    setSortId(state, { payload }) {
+      state.sortId = payload;
     },
     setSortedCategories(state, { payload: assignments }) {
       for (const { id, category } of assignments) {
@@ -114,6 +120,6 @@ export const {
   setItemQuantity,
   setItemChecked,
   setManualCategory,
-  setSorting,
+  setSortId,
   setSortedCategories,
 } = listsSlice.actions;

@@ -2,7 +2,7 @@ import { DEFAULT_RADIUS_KM } from '../../core/limits.js';
 import { isInServiceArea } from '../../core/localities/index.js';
 import { selectIsOnline } from './deviceSlice.js';
 import { selectLocation, setCurrentBranch, setLocation } from './locationSlice.js';
-import { syncPrices } from './syncThunks.js';
+import { refreshPrices, syncPrices } from './syncThunks.js';
 
 function changeLocation(location) {
   return (dispatch) => {
@@ -13,7 +13,9 @@ function changeLocation(location) {
 
 export function changeRadius(radiusKm) {
   return (dispatch, getState) => {
-    dispatch(changeLocation({ ...selectLocation(getState()), radiusKm }));
+    dispatch(setLocation({ ...selectLocation(getState()), radiusKm }));
+    // This supersedes a sync for a new device position, so the position is read again too.
+    dispatch(refreshPrices());
   };
 }
 
@@ -52,7 +54,8 @@ export function locateDevice(signal) {
     if (!signal.aborted) {
       const radiusKm = selectLocation(getState())?.radiusKm ?? DEFAULT_RADIUS_KM;
       const names = { addressText: null, addressTextEn: null };
-      dispatch(changeLocation({ mode: 'device', ...names, ...position, radiusKm }));
+      const { lat, lng } = position;
+      dispatch(changeLocation({ mode: 'device', ...names, lat, lng, radiusKm }));
     }
     return {};
   };

@@ -25,7 +25,8 @@ export function createStoredState(recordsByTable) {
 
 /**
  * Saves every change as soon as it is made. After a failure the change stays in memory, the
- * shopper is told, and the save is repeated until it succeeds. Returns a function that stops it.
+ * shopper is told, and the save is repeated until it succeeds. Returns a function that stops it
+ * after a last save.
  */
 export function startPersistence(store, userStorage) {
   const tableNames = Object.keys(userStorage.initialTables);
@@ -59,5 +60,6 @@ export function startPersistence(store, userStorage) {
     isStopped = true;
     unsubscribe();
     clearTimeout(retryTimer);
+    return save({ isRetry: true });
   };
 }

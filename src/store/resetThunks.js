@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { setSnapshot } from './catalogSlice.js';
+import { loadSnapshot } from './syncThunks.js';
 import { showToast } from './toastSlice.js';
 
 /** Returns every slice but `device` to its initial state. */
@@ -11,7 +11,7 @@ export function deleteAllData() {
     // The reset comes first, so that nothing in flight finds a location or list to write back.
     dispatch(resetState());
     const results = await Promise.allSettled([catalog.erase(), userStorage.erase()]);
-    dispatch(setSnapshot(null));
+    await dispatch(loadSnapshot());
     if (results.some((result) => result.status === 'rejected')) {
       dispatch(showToast({ messageKey: 'settings.deleteAll.failed' }));
     }

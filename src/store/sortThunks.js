@@ -1,8 +1,9 @@
 import { coerceCategory } from '../../core/categories.js';
 import { getItemKey, getListItemName } from '../../core/listItem.js';
+import { createId } from './createId.js';
 import { selectCategoryOverrides } from './historySlice.js';
-import { selectActiveItems, selectIsSorting, selectListItem } from './listSelectors.js';
-import { setSortedCategories, setSorting } from './listsSlice.js';
+import { selectActiveItems, selectListItem, selectSortId } from './listSelectors.js';
+import { setSortedCategories, setSortId } from './listsSlice.js';
 import { setGrouped } from './settingsSlice.js';
 import { showToast } from './toastSlice.js';
 
@@ -30,7 +31,8 @@ async function findCategories(listItems, { catalog, functions }) {
   const getDefaultCategory = (listItem) =>
     products.get(listItem.barcode)?.defaultCategory ?? listItem.defaultCategory;
   const unknownItems = listItems.filter((listItem) => !getDefaultCategory(listItem));
-  const answers = await functions.sortCategories(unknownItems.map(getListItemName));
+  const names = unknownItems.map(getListItemName);
+  const answers = names.length === 0 ? [] : await functions.sortCategories(names);
   return listItems.map((listItem) =>
     coerceCategory(getDefaultCategory(listItem) ?? answers[unknownItems.indexOf(listItem)]),
   );
@@ -40,13 +42,14 @@ async function findCategories(listItems, { catalog, functions }) {
 export function sortActiveList() {
   return async (dispatch, getState, services) => {
     const listItems = selectActiveItems(getState()).filter((item) => isSortable(getState(), item));
-    dispatch(setSorting(true));
+    const sortId = createId();
+    dispatch(setSortId(sortId));
     const categories = await findCategories(listItems, services).catch(() => null);
-    if (!selectIsSorting(getState())) {
-      // All data was deleted meanwhile.
+    if (selectSortId(getState()) !== sortId) {
+      // All data was deleted meanwhile, or a newer sort started.
       return;
     }
-    dispatch(setSorting(false));
+    dispatch(setSortId(null));
     if (categories === null) {
       dispatch(showToast({ messageKey: 'list.sortFailed' }));
       return;

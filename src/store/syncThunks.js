@@ -1,40 +1,63 @@
-import { coversLocation } from '../../core/grid.js';
+import { coversLocation, getArea } from '../../core/grid.js';
 import { isInServiceArea } from '../../core/localities/index.js';
 import {
   beginSync,
-  failSync,
+  endSync,
   selectSnapshot,
+  selectSyncId,
   setSnapshot,
   setSyncProgress,
 } from './catalogSlice.js';
+import { createId } from './createId.js';
 import { selectIsOnline } from './deviceSlice.js';
 import { selectLocation, setLocation, setPositionIssue } from './locationSlice.js';
 
-/** Downloads the prices around `location`. Resolves to true when the snapshot was replaced. */
-export function syncPrices(location) {
+/** Copies the catalog's current snapshot, or its absence, into the store. */
+export function loadSnapshot() {
   return async (dispatch, getState, { catalog }) => {
-    if (!selectIsOnline(getState())) {
-      dispatch(failSync('offline'));
-      return false;
-    }
-    dispatch(beginSync());
-    try {
-      const onProgress = (progress) => dispatch(setSyncProgress(progress));
-      dispatch(setSnapshot(await catalog.sync({ location, onProgress })));
-      return true;
-    } catch (error) {
-      // A cancelled sync leaves the status to the request that replaced it.
-      if (error.code !== 'cancelled') {
-        dispatch(failSync(error.code));
-      }
-      return false;
-    }
+    dispatch(setSnapshot(await catalog.getSnapshot()));
   };
 }
 
-/** Moves a device-mode `location` to the phone's position, once prices exist for that position. */
-function followDevice(location) {
+/**
+ * Downloads the prices around `location`, and resolves to true on success. Only the latest request
+ * reports its progress and outcome.
+ */
+export function syncPrices(location) {
+  return async (dispatch, getState, { catalog }) => {
+    if (!selectIsOnline(getState())) {
+      dispatch(endSync('offline'));
+      return false;
+    }
+    const syncId = createId();
+    const dispatchIfLatest = (action) => selectSyncId(getState()) === syncId && dispatch(action);
+    dispatch(beginSync(syncId));
+    const errorCode = await catalog
+      .sync({ location, onProgress: (progress) => dispatchIfLatest(setSyncProgress(progress)) })
+      .then(
+        () => null,
+        (error) => error.code,
+      );
+    // A superseded sync may have replaced the snapshot, and a failed one may have dropped it.
+    await dispatch(loadSnapshot());
+    dispatchIfLatest(endSync(errorCode === 'cancelled' ? null : errorCode));
+    return errorCode === null;
+  };
+}
+
+const containsPosition = (snapshot, { lat, lng }) =>
+  snapshot !== null && coversLocation(snapshot.area, { lat, lng, radiusKm: 0 });
+
+/**
+ * In device mode, moves the location to the phone's position. A position outside the synced area
+ * is adopted only once its prices are downloaded, so that the old prices stay usable meanwhile.
+ */
+export function refreshPosition() {
   return async (dispatch, getState, services) => {
+    const location = selectLocation(getState());
+    if (location?.mode !== 'device') {
+      return;
+    }
     const isStillCurrent = () => selectLocation(getState()) === location;
     // Without a position, the stored one stays in use.
     const position = await services.location.getPosition().catch(() => null);
@@ -46,11 +69,9 @@ function followDevice(location) {
       return;
     }
 
-    const movedLocation = { ...location, ...position };
+    const movedLocation = { ...location, lat: position.lat, lng: position.lng };
     const snapshot = selectSnapshot(getState());
-    const hasLeftArea =
-      snapshot !== null && !coversLocation(snapshot.area, { ...position, radiusKm: 0 });
-    if (hasLeftArea) {
+    if (containsPosition(snapshot, location) && !containsPosition(snapshot, position)) {
       const isSynced = await dispatch(syncPrices(movedLocation));
       if (isStillCurrent()) {
         dispatch(isSynced ? setLocation(movedLocation) : setPositionIssue('leftArea'));
@@ -59,33 +80,30 @@ function followDevice(location) {
     }
 
     dispatch(setLocation(movedLocation));
-    if (snapshot === null || !coversLocation(snapshot.area, movedLocation)) {
+    // The snapshot's own area is no guide: a running sync is about to replace it with this one.
+    if (!coversLocation(getArea(location), movedLocation)) {
       await dispatch(syncPrices(movedLocation));
     }
   };
 }
 
 /**
- * Syncs the stored location and, in device mode, refreshes the position meanwhile.
- * A position outside the synced area starts its own sync, which supersedes the first.
+ * Syncs the stored location and refreshes the position meanwhile. A position that needs other
+ * branches starts its own sync, which supersedes the first.
  */
 export function refreshPrices() {
   return async (dispatch, getState) => {
     const location = selectLocation(getState());
-    if (location === null) {
-      return;
+    if (location !== null) {
+      await Promise.all([dispatch(syncPrices(location)), dispatch(refreshPosition())]);
     }
-    await Promise.all([
-      dispatch(syncPrices(location)),
-      location.mode === 'device' && dispatch(followDevice(location)),
-    ]);
   };
 }
 
 /** After a failed query: the catalog drops a snapshot that is corrupt, so read it again and sync. */
 export function recoverCatalog() {
-  return async (dispatch, getState, { catalog }) => {
-    dispatch(setSnapshot(await catalog.getSnapshot()));
+  return async (dispatch) => {
+    await dispatch(loadSnapshot());
     dispatch(refreshPrices());
   };
 }
@@ -93,7 +111,8 @@ export function recoverCatalog() {
 /** Discards the local catalog and downloads it again. */
 export function reloadCatalog() {
   return async (dispatch, getState, { catalog }) => {
-    await catalog.erase();
+    // A file that cannot be deleted now is replaced by the sync.
+    await catalog.erase().catch(() => {});
     await dispatch(recoverCatalog());
   };
 }

@@ -6,7 +6,7 @@ import {
   setNow,
   setOnline,
 } from './deviceSlice.js';
-import { refreshPrices } from './syncThunks.js';
+import { refreshPosition, refreshPrices } from './syncThunks.js';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -26,15 +26,16 @@ export function watchDevice(store, { appState, clock, network }) {
     dispatch(setOnline(isOnline));
     // The position is never read in the background. Returning to the foreground refreshes.
     if (shouldRefresh && selectIsForeground(getState())) {
-      dispatch(refreshPrices());
+      dispatch(isOnline ? refreshPrices() : refreshPosition());
     }
   }
 
   function handleForegroundChange(isForeground) {
     dispatch(setForeground(isForeground));
     updateClock();
-    if (isForeground && !selectIsSyncing(getState())) {
-      dispatch(refreshPrices());
+    if (isForeground) {
+      const shouldSync = selectIsOnline(getState()) && !selectIsSyncing(getState());
+      dispatch(shouldSync ? refreshPrices() : refreshPosition());
     }
   }
 

@@ -11,8 +11,11 @@ export async function openUserStorage(sqlite) {
 
   function enqueue(runOperation) {
     const operation = lastOperation.then(async () => {
-      for (const recordStore of recordStores) {
-        await runOperation(recordStore);
+      // A failure in one file must not keep the other from being saved or erased.
+      const results = await Promise.allSettled(recordStores.map(runOperation));
+      const failure = results.find((result) => result.status === 'rejected');
+      if (failure) {
+        throw failure.reason;
       }
     });
     // The caller handles a failure, and the next operation runs regardless.

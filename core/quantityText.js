@@ -3,7 +3,7 @@ import { MAX_QUANTITY, MIN_QUANTITY } from './limits.js';
 /** With a multiplication sign, the number is always a quantity. */
 const MULTIPLIER_PATTERNS = [
   /^(?<name>.+) (?:[x×*]|כפול) ?(?<quantity>\d+)$/i,
-  /^(?<name>.*[א-ת%])[x×*] ?(?<quantity>\d+)$/i,
+  /^(?<name>.*[א-ת%'׳’])[x×*] ?(?<quantity>\d+)$/i,
   /^(?<name>.+) (?<quantity>\d+) ?[x×*]$/i,
   /^[x×] ?(?<quantity>\d+) (?<name>.+)$/i,
   /^(?<quantity>\d+) ?(?:[×*] ?|x |x(?=[א-ת]))(?<name>[^\d\s].*)$/i,

@@ -1,0 +1,5 @@
+export * from './actions.js';
+export * from './catalog.js';
+export * from './queries.js';
+export * from './renderApp.js';
+export * from './settleApp.js';

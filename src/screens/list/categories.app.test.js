@@ -1,0 +1,161 @@
+import {
+  addTypedItem,
+  BREAD,
+  getControl,
+  getText,
+  MILK,
+  moveListItem,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  pressTab,
+  queryText,
+  readListFooter,
+  readListItemNames,
+  readOrder,
+  renderApp,
+  runAndSettle,
+  TOMATO,
+} from '../../../dev/testing/app/index.js';
+
+const PRODUCE = 'Produce';
+const DAIRY = 'Dairy, eggs & salads';
+const BAKERY = 'Bakery';
+const BABY = 'Baby';
+const OTHER = 'Other';
+
+const openList = (items, options) => renderApp({ tab: 'List', items, ...options });
+
+/** Returns the category headings and the items under them, from top to bottom. */
+const readOutline = () => readOrder([PRODUCE, DAIRY, BAKERY, BABY, OTHER, ...readListItemNames()]);
+
+describe('categories', () => {
+  test('a typed item falls under its category at once, offline', async () => {
+    await openList([], { device: { isOnline: false } });
+
+    await addTypedItem('לחמניות');
+    await addTypedItem('Cucumbers');
+
+    expect(readOutline()).toEqual([PRODUCE, 'Cucumbers', BAKERY, 'לחמניות']);
+  });
+
+  test('the flat view has no headings and keeps the order of addition', async () => {
+    await openList([BREAD, TOMATO]);
+
+    await pressRadio('Flat');
+
+    expect(readOutline()).toEqual(['Sliced bread', 'Tomatoes']);
+  });
+
+  test('an item that was moved and deleted returns to the chosen category', async () => {
+    const app = await openList([{ name: 'Cucumbers' }]);
+    await moveListItem('Cucumbers', BABY);
+    await pressButton('Cucumbers');
+    await pressButton('Delete');
+    await app.restart();
+    await pressTab('List');
+
+    await addTypedItem('Cucumbers');
+
+    expect(readOutline()).toEqual([BABY, 'Cucumbers']);
+  });
+
+  test('the shopper can reorder the categories', async () => {
+    await openList([TOMATO, MILK]);
+    await pressButton('List options');
+    await pressButton('Category order');
+
+    await pressButton('Move Produce down');
+    await pressButton('Back');
+
+    expect(readOutline()).toEqual([DAIRY, 'Milk 3%', PRODUCE, 'Tomatoes']);
+  });
+});
+
+describe('"Sort with AI"', () => {
+  test('sends only the names of items without a default category', async () => {
+    const { functions } = await openList([MILK, { name: 'Qzx' }]);
+
+    await pressButton('Sort with AI');
+
+    expect(functions.sortCategories.mock.calls).toEqual([[['Qzx']]]);
+  });
+
+  test('loses to a move that is made while it is pending', async () => {
+    const { functions } = await openList([{ name: 'Qzx' }, { name: 'Wvk' }]);
+    let answerSort;
+    functions.sortCategories.mockReturnValue(new Promise((resolve) => (answerSort = resolve)));
+    await pressButton('Sort with AI');
+    await moveListItem('Qzx', BABY);
+
+    await runAndSettle(() => answerSort(['bakery', 'bakery']));
+
+    expect(readOutline()).toEqual([BAKERY, 'Wvk', BABY, 'Qzx']);
+  });
+
+  test('is enabled again when the connection returns', async () => {
+    const { device } = await openList([MILK], { device: { isOnline: false } });
+
+    await runAndSettle(() => device.setOnline(true));
+
+    expect(getControl('Sort with AI')).toBeEnabled();
+    expect(queryText('Needs connection')).toBeNull();
+  });
+});
+
+describe('"Match products"', () => {
+  async function openMatch(names) {
+    await openList(names.map((name) => ({ name })));
+    await pressButton('Match products');
+  }
+
+  async function chooseGoatMilk() {
+    await pressButton('Choose another product for milk');
+    await pressButton('Goat milk');
+    await pressButton('Accept 1 product');
+  }
+
+  test('turns custom items into priced products in one step', async () => {
+    await openMatch(['milk', 'bread']);
+
+    await pressButton('Accept 2 products');
+
+    expect(readListItemNames()).toEqual(['Milk 3%', 'Sliced bread']);
+    expect(readListFooter()).toContain('₪14.40');
+  });
+
+  test('leaves a skipped item as it was typed', async () => {
+    await openMatch(['milk', 'bread']);
+
+    await pressCheckbox('Sliced bread');
+    await pressButton('Accept 1 product');
+
+    expect(readListItemNames()).toEqual(['Milk 3%', 'bread']);
+  });
+
+  test('says when an item has no matching product', async () => {
+    await openMatch(['Qzx']);
+
+    expect(
+      getText('No matching product. It stays on your list without a price.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('lets the shopper choose another product', async () => {
+    await openMatch(['milk']);
+
+    await chooseGoatMilk();
+
+    expect(readListItemNames()).toEqual(['Goat milk']);
+  });
+
+  test('proposes the product that was chosen last time', async () => {
+    await openMatch(['milk']);
+    await chooseGoatMilk();
+    await addTypedItem('milk');
+
+    await pressButton('Match products');
+
+    expect(getControl('Goat milk', 'checkbox')).toBeChecked();
+  });
+});

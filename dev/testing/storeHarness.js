@@ -83,8 +83,8 @@ function createAdapters(device) {
 }
 
 /**
- * Starts the app, and stops it after the test. `deviceState` overrides `now`, `position`,
- * `isOnline` and `isForeground`, which `setDevice` changes later.
+ * Starts the app, and stops it after the test. `deviceState` overrides `now`, `position` and
+ * `isOnline`. `setDevice` changes them and `isForeground` later.
  */
 export async function openApp({ source, existingDirectory, ...deviceState } = {}) {
   const catalogSource = source ?? (await createFakeCatalogSource(createShopCatalog()));

@@ -1,4 +1,5 @@
 import { priceOffers } from '../../core/promotion.js';
+import { getStapleQuery } from './stapleQueries.js';
 
 /** Returns those of `products` that `branchIds` stock, each with its `lowestPrice` there. */
 export async function addLowestPrices(catalog, products, { branchIds, now }) {
@@ -13,9 +14,16 @@ export async function addLowestPrices(catalog, products, { branchIds, now }) {
   });
 }
 
-/** Returns the products matching `query` in `branches`, each with its `lowestPrice` there. */
+/**
+ * Returns the products matching `query` in `branches`, each with its `lowestPrice` there. A staple
+ * that no product name matches, such as "נייר סופג", is searched by the name that chains use.
+ */
 export async function searchPricedProducts(catalog, { query, branches, limit, now }) {
   const branchIds = branches.map((branch) => branch.id);
-  const products = await catalog.searchProducts({ query, branchIds, limit });
+  let products = await catalog.searchProducts({ query, branchIds, limit });
+  const stapleQuery = getStapleQuery(query);
+  if (products.length === 0 && stapleQuery !== undefined) {
+    products = await catalog.searchProducts({ query: stapleQuery, branchIds, limit });
+  }
   return addLowestPrices(catalog, products, { branchIds, now });
 }

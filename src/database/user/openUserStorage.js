@@ -1,11 +1,21 @@
 import { openRecordStore } from './openRecordStore.js';
 import { LOCATION_SCHEMA, USER_SCHEMA } from './schemas.js';
 
+/** An unreadable location is asked for again, so that it cannot keep the lists from opening. */
+async function openLocationStore(sqlite) {
+  try {
+    return await openRecordStore(sqlite, LOCATION_SCHEMA);
+  } catch {
+    await sqlite.remove(LOCATION_SCHEMA.file);
+    return openRecordStore(sqlite, LOCATION_SCHEMA);
+  }
+}
+
 /** Opens everything that the shopper has stored. Its operations run one at a time, in order. */
 export async function openUserStorage(sqlite) {
   const recordStores = [
     await openRecordStore(sqlite, USER_SCHEMA),
-    await openRecordStore(sqlite, LOCATION_SCHEMA),
+    await openLocationStore(sqlite),
   ];
   let lastOperation = Promise.resolve();
 

@@ -70,7 +70,7 @@ export function encodeBranchPacks(table, base) {
 
     const { barcodeGaps, otherBarcodes } = encodeBarcodes(extraBarcodes);
     return {
-      text: [JSON.stringify(otherBarcodes), ...extraSets].join('\n'),
+      json: [otherBarcodes, extraSets],
       columns: [
         encodeGaps(order.map((index) => packIndexes[index])),
         choices,
@@ -93,10 +93,10 @@ export function createBranchDecoder(base) {
   const internBarcode = createInterner(table.barcodes);
   const internSet = createInterner(table.promotionSets);
 
-  function decodeBranch({ text, columns }) {
+  function decodeBranch({ json, columns }) {
     const [itemGaps, choices, shekelDeltas, agorot, explicitSetIndexes, barcodeGaps] = columns;
-    const [otherBarcodes, ...extraSets] = text.split('\n');
-    const extraItems = decodeBarcodes(barcodeGaps, JSON.parse(otherBarcodes)).map(internBarcode);
+    const [otherBarcodes, extraSets] = json;
+    const extraItems = decodeBarcodes(barcodeGaps, otherBarcodes).map(internBarcode);
     const extraSetIndexes = extraSets.map(internSet);
     const explicitPrices = decodePrices(shekelDeltas, agorot);
     const { offerStarts, prices: basePrices, promotionIndexes: baseSetIndexes } = base;

@@ -28,7 +28,7 @@ function encodeItemPack(base, startIndex, barcodes) {
   const sliceOffers = (column) => column.slice(starts[0], starts[barcodes.length]);
   const { barcodeGaps, otherBarcodes } = encodeBarcodes(barcodes);
   return {
-    text: JSON.stringify(otherBarcodes),
+    json: otherBarcodes,
     columns: [
       barcodeGaps,
       barcodes.map((_, index) => starts[index + 1] - starts[index]),
@@ -60,11 +60,11 @@ export async function readChainBase(chain, readPack) {
     promotionSets: [],
   };
   for (const packId of chain.itemPackIds) {
-    const { text, columns } = await readPack(packId);
+    const { json: otherBarcodes, columns } = await readPack(packId);
     const [barcodeGaps, offerCounts, shekelDeltas, agorot, promotionCodes] = columns;
     let offerEnd = base.prices.length;
     base.offerStarts = base.offerStarts.concat(offerCounts.map((count) => (offerEnd += count)));
-    base.barcodes = base.barcodes.concat(decodeBarcodes(barcodeGaps, JSON.parse(text)));
+    base.barcodes = base.barcodes.concat(decodeBarcodes(barcodeGaps, otherBarcodes));
     base.prices = base.prices.concat(decodePrices(shekelDeltas, agorot));
     base.promotionIndexes = base.promotionIndexes.concat(decodeOptionalIndexes(promotionCodes));
   }

@@ -1,38 +1,6 @@
-import { splitIntoBatches } from '../splitIntoBatches.js';
-
-// Transforms that turn text, barcodes and prices into small integers, which deflate well.
+// Transforms that turn barcodes and prices into small integers, which deflate well.
 
 const NUMERIC_BARCODE = /^[1-9]\d{0,14}$/;
-
-const ALEF_CODE = 0x5d0;
-const HEBREW_LETTER_COUNT = 27;
-
-/** Bounds the argument count of one `String.fromCharCode` call. */
-const CODES_PER_CALL = 4096;
-
-/** Exchanges the Hebrew letters with the first control characters, in place. */
-function swapHebrewCodes(codes) {
-  for (let index = codes.length - 1; index >= 0; index -= 1) {
-    const code = codes[index];
-    if (code < HEBREW_LETTER_COUNT) {
-      codes[index] = code + ALEF_CODE;
-    } else if (code >= ALEF_CODE && code < ALEF_CODE + HEBREW_LETTER_COUNT) {
-      codes[index] = code - ALEF_CODE;
-    }
-  }
-  return codes;
-}
-
-/** Returns UTF-16 code units in which a Hebrew letter takes one varint byte, half of UTF-8's two. */
-export function encodeText(text) {
-  return swapHebrewCodes(Array.from({ length: text.length }, (_, index) => text.charCodeAt(index)));
-}
-
-export function decodeText(codes) {
-  return splitIntoBatches(codes, CODES_PER_CALL)
-    .map((chunk) => String.fromCharCode.apply(null, swapHebrewCodes(chunk)))
-    .join('');
-}
 
 /** Returns `barcodes` in pack order: numeric ones ascending, then the others. */
 export function sortBarcodes(barcodes) {

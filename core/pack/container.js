@@ -1,11 +1,11 @@
 /* global atob, btoa */
 import { inflateSync, strFromU8, strToU8 } from 'fflate';
-import { decodeText, encodeText } from './columns.js';
+import { decodeJson, encodeJson } from './hebrewJson.js';
 
-// A pack's content is `{ text, columns }`: a string and arrays of non-negative integers. Each is a
-// section "<byte count>:<base64 of deflated varints>" with its own Huffman table, and sections are
-// joined by dots. Firestore's bytes type is avoided: its React Native build passes every byte as
-// an argument of one call, which overflows the stack for a large value.
+// A pack's content is `{ json, columns }`: any JSON value, and arrays of non-negative integers. Each
+// is a section "<byte count>:<base64 of the deflated bytes>" with its own Huffman table, and the
+// sections are joined by dots. Firestore's bytes type is avoided: its React Native build passes
+// every byte as an argument of one call, which overflows the stack for a large value.
 
 export const PACK_FORMAT = 1;
 
@@ -34,11 +34,16 @@ function decodeVarints(bytes) {
   let valueCount = 0;
   let offset = 0;
   while (offset < byteCount) {
-    let byte = bytes[offset++];
-    let value = byte & 127;
-    for (let scale = 128; byte >= 128; scale *= 128) {
-      byte = bytes[offset++];
-      value += (byte & 127) * scale;
+    let value = bytes[offset++];
+    if (value >= 128) {
+      value -= 128;
+      let scale = 1;
+      let byte;
+      do {
+        byte = bytes[offset++];
+        scale *= 128;
+        value += (byte & 127) * scale;
+      } while (byte >= 128);
     }
     values[valueCount++] = value;
   }
@@ -47,20 +52,19 @@ function decodeVarints(bytes) {
 }
 
 /** Returns the string that a pack document stores. `deflate` maps bytes to raw DEFLATE bytes. */
-export function encodePack({ text = '', columns = [] }, deflate) {
-  return [encodeText(text), ...columns]
-    .map(encodeVarints)
+export function encodePack({ json, columns = [] }, deflate) {
+  return [encodeJson(json), ...columns.map(encodeVarints)]
     .map((bytes) => `${bytes.length}:${btoa(strFromU8(deflate(bytes), true))}`)
     .join('.');
 }
 
 export function decodePack(data) {
-  const [textCodes, ...columns] = data.split('.').map((section) => {
+  const [jsonBytes, ...columns] = data.split('.').map((section) => {
     const [byteCount, base64] = section.split(':');
     const out = new Uint8Array(Number(byteCount));
-    return out.length === 0 ? [] : decodeVarints(inflateSync(strToU8(atob(base64), true), { out }));
+    return out.length === 0 ? out : inflateSync(strToU8(atob(base64), true), { out });
   });
-  return { text: decodeText(textCodes), columns };
+  return { json: decodeJson(jsonBytes), columns: columns.map(decodeVarints) };
 }
 
 /** Returns the 32-bit FNV-1a hash of `data` in hexadecimal. It ends every pack's id. */

@@ -14,18 +14,19 @@ const BRANCHES_PER_PACK = 250;
 /** Encodes a manifest with `addPack(content) -> packId`, and returns the id of its root pack. */
 export function writeManifest({ chains, branches, productPackIds }, addPack) {
   const directoryPackIds = splitIntoBatches(branches, BRANCHES_PER_PACK).map((chunk) =>
-    addPack({ text: JSON.stringify(chunk) }),
+    addPack({ json: chunk }),
   );
-  return addPack({ text: JSON.stringify({ chains, productPackIds, directoryPackIds }) });
+  return addPack({ json: { chains, productPackIds, directoryPackIds } });
 }
 
 /** Reads a Manifest. `openPacks(packIds)` starts loading packs and returns `readPack(packId)`. */
 export async function readManifest(manifestId, openPacks) {
-  const root = JSON.parse((await openPacks([manifestId])(manifestId)).text);
+  const readRoot = openPacks([manifestId]);
+  const { json: root } = await readRoot(manifestId);
   const readPack = openPacks(root.directoryPackIds);
   const branches = [];
   for (const packId of root.directoryPackIds) {
-    branches.push(...JSON.parse((await readPack(packId)).text));
+    branches.push(...(await readPack(packId)).json);
   }
   return { ...root, branches };
 }

@@ -26,7 +26,7 @@ const PROMOTION_FIELDS = [
   'endsAt',
 ];
 
-/** Returns one line of JSON, which is equal for equal arrays of promotions. */
+/** Returns JSON that is equal for equal arrays of promotions. */
 export function serializePromotions(promotions) {
   return promotions.length === 0
     ? NO_PROMOTIONS

@@ -15,13 +15,13 @@ export function encodeProductPack(products) {
     return getField(key).map(createInterner(values));
   });
   return {
-    text: JSON.stringify([otherBarcodes, getField('name'), ...dictionaries]),
+    json: [otherBarcodes, getField('name'), ...dictionaries],
     columns: [barcodeGaps, ...valueIndexes],
   };
 }
 
-export function decodeProductPack({ text, columns }) {
-  const [otherBarcodes, names, brands, unitSizes, categories, weightedFlags] = JSON.parse(text);
+export function decodeProductPack({ json, columns }) {
+  const [otherBarcodes, names, brands, unitSizes, categories, weightedFlags] = json;
   const [barcodeGaps, brandIndexes, unitSizeIndexes, categoryIndexes, flagIndexes] = columns;
   return decodeBarcodes(barcodeGaps, otherBarcodes).map((barcode, index) => ({
     barcode,

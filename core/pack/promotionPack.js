@@ -13,10 +13,10 @@ export function encodePromotionPack(promotionSets) {
     .map(([, , ...terms]) => JSON.stringify(terms))
     .map(createInterner(termLists));
   return {
-    text: JSON.stringify([
+    json: [
       promotions.map(([description]) => description),
       termLists.map((terms) => JSON.parse(terms)),
-    ]),
+    ],
     columns: [
       sets.map((set) => set.length),
       termIndexes,
@@ -25,8 +25,8 @@ export function encodePromotionPack(promotionSets) {
   };
 }
 
-export function decodePromotionPack({ text, columns }) {
-  const [descriptions, termLists] = JSON.parse(text);
+export function decodePromotionPack({ json, columns }) {
+  const [descriptions, termLists] = json;
   const [setSizes, termIndexes, shekelDeltas, agorot] = columns;
   const promotions = decodePrices(shekelDeltas, agorot).map((bundlePrice, index) =>
     [descriptions[index], bundlePrice].concat(termLists[termIndexes[index]]),

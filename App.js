@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { Toast } from './src/components/Toast.js';
+import { eraseUserFiles } from './src/database/user/eraseUserFiles.js';
 import { DirectionContext } from './src/hooks/useDirection.js';
 import { ServicesContext } from './src/hooks/useServices.js';
 import { useStartedApp } from './src/hooks/useStartedApp.js';
@@ -14,24 +15,26 @@ import { createI18n } from './src/i18n/createI18n.js';
 import { LANGUAGES } from './src/i18n/resources.js';
 import { NavigationRoot } from './src/navigation/NavigationRoot.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
-import { RecoveryScreen } from './src/screens/recovery/RecoveryScreen.js';
+import { RecoveryScreen, StartupFailureScreen } from './src/screens/recovery/RecoveryScreen.js';
 import { recoverCatalog, reloadCatalog } from './src/store/syncThunks.js';
-import { useTheme } from './src/theme/index.js';
+import { ThemeContext, useSystemTheme } from './src/theme/index.js';
 
-/** Lays the app out in its language's direction, which therefore changes without a restart. */
-function DirectionRoot({ onDirectionChange, children }) {
-  const { colors } = useTheme();
+/** Applies the theme and the language's direction, which therefore changes without a restart. */
+function AppearanceRoot({ onDirectionChange, children }) {
+  const theme = useSystemTheme();
   const { direction } = LANGUAGES[useTranslation().i18n.language];
   useEffect(() => {
     onDirectionChange?.(direction);
   }, [direction, onDirectionChange]);
 
   return (
-    <DirectionContext value={direction}>
-      <View style={[styles.root, { direction, backgroundColor: colors.background }]}>
-        {children}
-      </View>
-    </DirectionContext>
+    <ThemeContext value={theme}>
+      <DirectionContext value={direction}>
+        <View style={[styles.root, { direction, backgroundColor: theme.colors.background }]}>
+          {children}
+        </View>
+      </DirectionContext>
+    </ThemeContext>
   );
 }
 
@@ -65,19 +68,21 @@ function StartedApp({ adapters, i18n }) {
 /** `adapters` are the app's only access to the phone and the network. */
 export function App({ adapters, onDirectionChange }) {
   const [i18n] = useState(() => createI18n());
+  const renderRecovery = ({ resetErrorBoundary }) => (
+    <StartupFailureScreen
+      onRetry={resetErrorBoundary}
+      onErase={() => eraseUserFiles(adapters.sqlite).finally(resetErrorBoundary)}
+    />
+  );
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
-          <DirectionRoot onDirectionChange={onDirectionChange}>
-            <ErrorBoundary
-              fallbackRender={({ resetErrorBoundary }) => (
-                <RecoveryScreen onRetry={resetErrorBoundary} />
-              )}
-            >
+          <AppearanceRoot onDirectionChange={onDirectionChange}>
+            <ErrorBoundary fallbackRender={renderRecovery}>
               <StartedApp adapters={adapters} i18n={i18n} />
             </ErrorBoundary>
-          </DirectionRoot>
+          </AppearanceRoot>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

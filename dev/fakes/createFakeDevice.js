@@ -4,7 +4,7 @@ import { FakeMapView } from './map/FakeMapView.js';
 
 const DEFAULT_STATE = {
   permissions: { camera: 'requestable', location: 'requestable' },
-  // The status that a request gives while the permission is 'requestable'.
+  // The status that a request gives while the permission is 'requestable', or 'unanswered'.
   permissionAnswers: { camera: 'granted', location: 'granted' },
   // Central Tel Aviv, the position that the sample's showcase barcodes assume.
   position: { lat: 32.0809, lng: 34.7806 },
@@ -35,6 +35,9 @@ function createFakePermissions(store) {
     async request(name) {
       store.appendEntry('permissionRequests', name);
       const { permissions, permissionAnswers } = store.getState();
+      if (permissions[name] === 'requestable' && permissionAnswers[name] === 'unanswered') {
+        await new Promise(() => {});
+      }
       if (permissions[name] === 'requestable') {
         store.setState({ permissions: { ...permissions, [name]: permissionAnswers[name] } });
       }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clampQuantity } from '../../core/limits.js';
+import { useDirection } from '../hooks/useDirection.js';
 import { useServices } from '../hooks/useServices.js';
 import { createStyles, MIN_TOUCH_SIZE, radii } from '../theme/index.js';
 import { AppText } from './AppText.js';
@@ -12,6 +13,7 @@ export function QuantityStepper({ quantity, onChange, isWeighted = false, isLarg
   const styles = useStyles();
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const direction = useDirection();
 
   const renderStep = (step, icon, label) => (
     <Touchable
@@ -28,7 +30,7 @@ export function QuantityStepper({ quantity, onChange, isWeighted = false, isLarg
   );
 
   return (
-    <View style={[styles.stepper, isLarge && styles.large]}>
+    <View style={[styles.stepper, styles[direction], isLarge && styles.large]}>
       {renderStep(1, 'add', t('common.increase'))}
       <View
         accessible
@@ -51,8 +53,10 @@ export function QuantityStepper({ quantity, onChange, isWeighted = false, isLarg
 }
 
 const useStyles = createStyles((colors) => ({
+  // Plus is on the right in both languages, as on a number line.
+  rtl: { flexDirection: 'row' },
+  ltr: { flexDirection: 'row-reverse' },
   stepper: {
-    flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.tile,
     borderRadius: radii.stepper,

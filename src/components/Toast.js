@@ -10,7 +10,7 @@ import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../theme/index.js'
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
-const DURATION_MS = 3000;
+const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
 /** Clears the tab bar and the buttons or totals above it. */
 const BOTTOM_OFFSET = 156;

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './palettes.js';
 
@@ -8,8 +9,15 @@ const themes = {
   dark: { scheme: 'dark', isDark: true, colors: darkColors },
 };
 
-export function useTheme() {
+export const ThemeContext = createContext(themes.light);
+
+/** The theme that the system's appearance setting selects. App provides it to useTheme. */
+export function useSystemTheme() {
   return useColorScheme() === 'dark' ? themes.dark : themes.light;
+}
+
+export function useTheme() {
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet that `defineStyles(colors)` builds for the theme. */

@@ -30,6 +30,11 @@ export const scenes = [
     { permissions: { camera: 'requestable' }, permissionAnswers: { camera: 'requestable' } },
     'denied',
   ),
+  createCameraScene(
+    'scan-camera-asking',
+    { permissions: { camera: 'requestable' }, permissionAnswers: { camera: 'unanswered' } },
+    'asking',
+  ),
   createCameraScene('scan-camera-blocked', { permissions: { camera: 'blocked' } }, 'denied'),
   createCameraScene('scan-camera-missing', { cameraError: 'noDevice' }, 'missing'),
   createCameraScene('scan-camera-failed', { cameraError: 'failed' }, 'failed'),

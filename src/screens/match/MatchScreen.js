@@ -63,6 +63,11 @@ export function MatchScreen({ navigation, route }) {
                   changeProposal(proposal.listItem, { isAccepted: !proposal.isAccepted })
                 }
                 onChange={() => setPickingItem(proposal.listItem)}
+                onQuantityChange={(quantity) =>
+                  changeProposal(proposal.listItem, {
+                    listItem: { ...proposal.listItem, quantity },
+                  })
+                }
               />
             )}
           />

@@ -3,11 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { CheckMark } from '../../components/CheckMark.js';
 import { Icon } from '../../components/Icon.js';
+import { QuantityStepper } from '../../components/QuantityStepper.js';
 import { Touchable } from '../../components/Touchable.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { SearchResultRow } from '../product/ProductRow.js';
 
-export function ProposalRow({ proposal: { listItem, product, isAccepted }, onToggle, onChange }) {
+export function ProposalRow({
+  proposal: { listItem, product, isAccepted },
+  onToggle,
+  onChange,
+  onQuantityChange,
+}) {
   const { t } = useTranslation();
   const name = listItem.customName;
   return (
@@ -41,6 +47,15 @@ export function ProposalRow({ proposal: { listItem, product, isAccepted }, onTog
           {t('match.noProposal')}
         </AppText>
       )}
+      {isAccepted && product.isWeighted && (
+        // "6 bananas" would otherwise become 6 kg unnoticed.
+        <View style={[styles.heading, styles.weight]}>
+          <AppText variant="caption" color="textSecondary" style={styles.weightNote}>
+            {t('match.byWeight')}
+          </AppText>
+          <QuantityStepper isWeighted quantity={listItem.quantity} onChange={onQuantityChange} />
+        </View>
+      )}
     </>
   );
 }
@@ -60,5 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   product: { minHeight: 52, paddingTop: 0 },
+  weight: { paddingBottom: spacing.md },
+  weightNote: { flex: 1 },
   noProposal: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

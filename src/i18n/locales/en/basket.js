@@ -6,7 +6,7 @@ export const basket = {
   byDistance: 'By distance',
   coverage: '{{pricedCount}} of {{productCount}} priced',
   partial: 'partial basket',
-  missingCount_zero: 'nothing missing',
+  missingCount_zero: '0 missing',
   missingCount_one: '1 missing',
   missingCount_other: '{{count}} missing',
   customNotice_one: '1 unpriced item isn’t in these totals',

@@ -64,5 +64,8 @@ export const categories = {
 export const recovery = {
   title: 'Something went wrong',
   message: 'Your lists are saved on this phone. Try again to carry on.',
+  startupMessage:
+    'We couldn’t open your saved data. Check that the phone has free space and the app is up to date.',
+  startOver: 'Start over',
   reloadPrices: 'Download prices again',
 };

@@ -70,6 +70,7 @@ export const match = {
   changeFor: 'Choose another product for {{name}}',
   search: 'Search',
   noProposal: 'No matching product. It stays on your list without a price.',
+  byWeight: 'Sold by weight. How many kilograms?',
   pickerTitle: 'Choose a product',
   apply_zero: 'Continue without matches',
   apply_one: 'Accept 1 product',

@@ -75,6 +75,7 @@ export const match = {
   changeFor: 'בחירת מוצר אחר עבור {{name}}',
   search: 'חיפוש',
   noProposal: 'לא מצאנו מוצר מתאים. הפריט יישאר ברשימה בלי מחיר.',
+  byWeight: 'נמכר לפי משקל. כמה קילוגרמים?',
   pickerTitle: 'בחירת מוצר',
   apply_zero: 'המשך בלי התאמות',
   apply_one: 'אישור מוצר אחד',

@@ -1,5 +1,6 @@
 import { normalizeUnitSize, parseUnit } from '../../parse/units.js';
 import { findMaxBy, groupBy } from '../collections.js';
+import { isMultipackName } from './nameMatching.js';
 
 const AMOUNT = '\\d+(?:\\.\\d+)?';
 const UNIT = 'גרם|ק"ג|קילו|מ"ל|ליטר|יחידות|יח\'|מטר';
@@ -8,9 +9,6 @@ const SIZE_PATTERN = new RegExp(`(?<![\\d.,/+-]|עד |\\d - )(${AMOUNT}) (${UNIT
 const MULTIPLIED_SIZE_PATTERN = new RegExp(
   `(?<![\\d.*xX])(${AMOUNT}) ?[*xX×] ?(${AMOUNT}) (${UNIT})(?![א-ת])`,
 );
-/** Chains give either the size of one unit or the total for these. */
-const MULTIPACK_PATTERN =
-  /מארז|מאגדת|זוג|צמד|(שליש|רביע|חמיש|שי?ש|שמינ|עשיר)י+[הת]|[*×]|\d ?x|x ?\d|\d ?\+ ?\d/i;
 
 /** What a quantity of 1 with a default unit looks like. */
 const DEFAULT_SIZES = ['1 kg', '1 l'];
@@ -45,8 +43,9 @@ function findMajoritySize(sizes) {
  */
 export function chooseUnitSize(name, items) {
   const allNames = items.flatMap(({ names }) => names.map(({ text }) => text));
-  const multipackCount = allNames.filter((text) => MULTIPACK_PATTERN.test(text)).length;
-  if (MULTIPACK_PATTERN.test(name) || multipackCount * 3 >= allNames.length) {
+  const multipackCount = allNames.filter(isMultipackName).length;
+  // For a multipack, chains give either the size of one unit or the total.
+  if (isMultipackName(name) || multipackCount * 3 >= allNames.length) {
     return findConfirmedTotal(name, items);
   }
   const nameSizes = [...new Set(findNameSizes(name))];

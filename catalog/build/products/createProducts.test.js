@@ -19,6 +19,21 @@ describe('name', () => {
     );
   });
 
+  test('a seasonal label that few chains give is not shown', () => {
+    const plain = { name: 'במבה 80 גרם' };
+    expect(mergeItems({ name: 'חטיף במבה קלאסית כשר לפסח' }, plain, plain).name).toBe(plain.name);
+  });
+
+  test('a multipack is named as one', () => {
+    expect(
+      mergeItems(
+        { name: 'מים מינרליים מי עדן 500 מ"ל' },
+        { name: 'שישיית מי עדן 500 מ"ל' },
+        { name: 'מארז מים מי עדן' },
+      ).name,
+    ).toMatch(/שישיית|מארז/);
+  });
+
   test('Hebrew is preferred', () => {
     expect(mergeItems({ name: 'Heinz tomato ketchup' }, { name: 'קטשופ היינץ' }).name).toBe(
       'קטשופ היינץ',

@@ -29,7 +29,7 @@ export function createNameReader(rawNames) {
   const cutLengths = findCutLengths(rawNames);
   const completeWords = new Set(
     rawNames.flatMap((name) =>
-      name.split(' ').slice(0, cutLengths.includes(name.length) ? -1 : undefined),
+      name.split(' ').slice(0, name.length >= MIN_CUT_LENGTH ? -1 : undefined),
     ),
   );
 

@@ -26,13 +26,13 @@ function createChain({ id, name, nameEn, colour, chainType }) {
 
 async function assembleCatalog(options, pool) {
   const { feedSeries, overrides, failedDownloadIds, asOfTime, cutoffTime, oldestTime } = options;
-  const { stagingDirectory, offersDirectory, isChainSelected } = options;
+  const { geocoder, stagingDirectory, offersDirectory, isChainSelected } = options;
   const asOf = formatIsoTime(asOfTime);
   const stagingTasks = feedSeries.map((series) => ({ series, stagingDirectory, cutoffTime }));
   const files = (await pool.runTasks('stageSeries', stagingTasks)).flat();
 
   const storeFiles = files.filter(({ type }) => type === 'store');
-  const storeDirectory = createStoreDirectory({ storeFiles, overrides, geocoder: loadGeocoder() });
+  const storeDirectory = createStoreDirectory({ storeFiles, overrides, geocoder });
   const plans = planBranches(
     files.filter((file) => file.stagedPath),
     storeDirectory,
@@ -104,6 +104,7 @@ export async function buildCatalog({
     cutoffTime,
     oldestTime: asOfTime - maxAgeDays * DAY_MS,
     isChainSelected: (id) => chainId === null || id === chainId,
+    geocoder: loadGeocoder(),
     overrides: await readOverrides(overridesPath),
     feedSeries: await listFeedSeries(feedsDirectory),
     failedDownloadIds: await readFailedDownloads(feedsDirectory),

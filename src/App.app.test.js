@@ -119,6 +119,12 @@ describe('the stale banner', () => {
   });
 });
 
+test('Scan says that it is offline and uses saved prices', async () => {
+  await renderApp({ device: OFFLINE });
+
+  expect(getText('Offline. Prices are saved on this phone.')).toBeOnTheScreen();
+});
+
 test('while every request hangs, a scan is priced and an edit survives a restart', async () => {
   const app = await renderApp();
   app.catalogSource.setInterceptor(() => new Promise(() => {}));
@@ -147,21 +153,24 @@ describe('the recovery screen', () => {
   // React logs each error that a boundary catches.
   const discardLoggedErrors = () => console.error.mockClear();
 
-  test('replaces a screen that fails to render, and returns with the list intact', async () => {
-    const app = await renderApp({ items: [MILK] });
-    const mapSpy = jest.spyOn(app.map, 'MapView').mockImplementation(() => {
-      throw new Error('Simulated render error.');
-    });
-    await pressTab('Stores');
-    expect(getText('Something went wrong')).toBeOnTheScreen();
-    mapSpy.mockRestore();
-    discardLoggedErrors();
+  test.each(['Try again', 'Download prices again'])(
+    'replaces a screen that fails to render, and "%s" returns to the priced list',
+    async (buttonName) => {
+      const app = await renderApp({ items: [MILK] });
+      const mapSpy = jest.spyOn(app.map, 'MapView').mockImplementation(() => {
+        throw new Error('Simulated render error.');
+      });
+      await pressTab('Stores');
+      expect(getText('Something went wrong')).toBeOnTheScreen();
+      mapSpy.mockRestore();
+      discardLoggedErrors();
 
-    await pressButton('Try again');
+      await pressButton(buttonName);
 
-    await pressTab('List');
-    expect(readListItemNames()).toEqual(['Milk 3%']);
-  });
+      await pressTab('List');
+      expect(readListFooter()).toContain('₪5.90');
+    },
+  );
 
   test('offers a retry when the databases cannot be opened', async () => {
     const app = await renderApp();

@@ -34,6 +34,11 @@ export const addTypedItem = (text) => submitText('What do you need?', text);
 export const scanProduct = ({ device }, product) =>
   runAndSettle(() => device.scanBarcode(formatBarcode(product.barcode)));
 
+export async function deleteListItem(itemName) {
+  await pressButton(itemName);
+  await pressButton('Delete');
+}
+
 export async function moveListItem(itemName, categoryName) {
   await pressButton(itemName);
   await pressButton('Change category');

@@ -5,6 +5,7 @@ import {
   addTypedItem,
   BREAD,
   createAppCatalog,
+  deleteListItem,
   getControl,
   getField,
   getListItem,
@@ -247,8 +248,7 @@ test('a screen reader deletes an item without a swipe', async () => {
 describe('undo', () => {
   test('restores an item deleted from its sheet, with its quantity and check mark', async () => {
     await openList([{ product: MILK, quantity: 4, checked: true }, BREAD]);
-    await pressButton('Milk 3%');
-    await pressButton('Delete');
+    await deleteListItem('Milk 3%');
     expect(readListItemNames()).toEqual(['Sliced bread']);
 
     await pressButton('Undo');

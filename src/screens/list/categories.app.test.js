@@ -1,6 +1,7 @@
 import {
   addTypedItem,
   BREAD,
+  deleteListItem,
   getControl,
   getText,
   MILK,
@@ -50,8 +51,7 @@ describe('categories', () => {
   test('an item that was moved and deleted returns to the chosen category', async () => {
     const app = await openList([{ name: 'Cucumbers' }]);
     await moveListItem('Cucumbers', BABY);
-    await pressButton('Cucumbers');
-    await pressButton('Delete');
+    await deleteListItem('Cucumbers');
     await app.restart();
     await pressTab('List');
 
@@ -73,6 +73,15 @@ describe('categories', () => {
 });
 
 describe('"Sort with AI"', () => {
+  /** Starts sorting two items, and returns the function that answers the call. */
+  async function startPendingSort() {
+    const { functions } = await openList([{ name: 'Qzx' }, { name: 'Wvk' }]);
+    let answerSort;
+    functions.sortCategories.mockReturnValue(new Promise((resolve) => (answerSort = resolve)));
+    await pressButton('Sort with AI');
+    return answerSort;
+  }
+
   test('sends only the names of items without a default category', async () => {
     const { functions } = await openList([MILK, { name: 'Qzx' }]);
 
@@ -82,15 +91,21 @@ describe('"Sort with AI"', () => {
   });
 
   test('loses to a move that is made while it is pending', async () => {
-    const { functions } = await openList([{ name: 'Qzx' }, { name: 'Wvk' }]);
-    let answerSort;
-    functions.sortCategories.mockReturnValue(new Promise((resolve) => (answerSort = resolve)));
-    await pressButton('Sort with AI');
+    const answerSort = await startPendingSort();
     await moveListItem('Qzx', BABY);
 
     await runAndSettle(() => answerSort(['bakery', 'bakery']));
 
     expect(readOutline()).toEqual([BAKERY, 'Wvk', BABY, 'Qzx']);
+  });
+
+  test('does not bring back an item that is deleted while it is pending', async () => {
+    const answerSort = await startPendingSort();
+    await deleteListItem('Qzx');
+
+    await runAndSettle(() => answerSort(['baby', 'bakery']));
+
+    expect(readOutline()).toEqual([BAKERY, 'Wvk']);
   });
 
   test('is enabled again when the connection returns', async () => {

@@ -9,6 +9,7 @@ import {
   HOME,
   HOUR_MS,
   MILK,
+  OIL,
   pressButton,
   pressRadio,
   pressTab,
@@ -16,6 +17,7 @@ import {
   readListItemNames,
   readOrder,
   renderApp,
+  runAndSettle,
   typeText,
 } from '../../../dev/testing/app/index.js';
 
@@ -152,6 +154,21 @@ describe('"Delete all my data"', () => {
 
     await pressTab('List');
     expect(readListItemNames()).toEqual(['Milk 3%']);
+  });
+
+  test('stops a running sync, whose late answer stores nothing', async () => {
+    const app = await openSettings();
+    await app.catalogSource.publish(createAppCatalog({ 'gamma-1': [[OIL, 2900]] }));
+    let answerRequests;
+    const answer = new Promise((resolve) => (answerRequests = resolve));
+    app.catalogSource.setInterceptor(() => answer);
+    await pressButton('Refresh prices now');
+    await pressButton('Delete all my data');
+    await pressButton('Delete everything');
+
+    await runAndSettle(answerRequests);
+
+    expect(readStoredText(app).includes('Olive oil')).toBe(false);
   });
 
   test('leaves no item, address or price on disk', async () => {

@@ -1,6 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
+import { createFakeCatalogSource } from '../../../dev/fakes/createFakeCatalogSource.js';
 import {
   BREAD,
+  createAppCatalog,
   getControl,
   getText,
   HOME,
@@ -14,6 +16,7 @@ import {
   readOrder,
   readTexts,
   renderApp,
+  runAndSettle,
   scanProduct,
   typeText,
 } from '../../../dev/testing/app/index.js';
@@ -39,6 +42,16 @@ describe('Stores', () => {
 
     expect(within(getControl('Beta Ramat Aviv')).getByText('Beta')).toBeOnTheScreen();
     expect(queryControl('Beta Glilot')).toBeNull();
+  });
+
+  test('a pin carries the whole of a long chain name', async () => {
+    const nameEn = 'The Neighbourhood Wholesale Supermarket';
+    const catalog = createAppCatalog();
+    const chains = catalog.chains.map((chain) => ({ ...chain, nameEn }));
+
+    await openStores({ catalogSource: await createFakeCatalogSource({ ...catalog, chains }) });
+
+    expect(readTexts(getControl(`${nameEn} Ramat Aviv`))).toEqual([nameEn]);
   });
 
   test('a cluster separates into its branches when it is tapped', async () => {
@@ -113,6 +126,18 @@ describe('Branch detail', () => {
 
     expect(readTexts(getControl('Milk 3%'))).toContain('₪15.00');
     expect(readTexts(getControl('Sliced bread'))).toContain('Missing here');
+  });
+
+  test('says when a sync removes the branch that is open', async () => {
+    const { catalogSource, device } = await openBranch('Beta Ramat Aviv');
+    const catalog = createAppCatalog();
+    const branches = catalog.branches.filter((branch) => branch.id !== 'beta-1');
+    await catalogSource.publish({ ...catalog, branches });
+
+    await runAndSettle(() => device.setForeground(false));
+    await runAndSettle(() => device.setForeground(true));
+
+    expect(getText('This branch is no longer listed')).toBeOnTheScreen();
   });
 
   test('searches the branch’s products', async () => {

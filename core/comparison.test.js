@@ -13,8 +13,6 @@ function compare(cells, options) {
   });
 }
 
-const createChain = (count) => createBranches(count).map((branch) => ({ ...branch, chainId: 'a' }));
-
 const getGroupIds = ({ groups }) =>
   groups.map(({ branch, otherBranches }) => [branch, ...otherBranches].map(({ id }) => id).join());
 
@@ -57,7 +55,7 @@ describe('saving', () => {
 });
 
 describe('groups', () => {
-  const branches = createChain(3);
+  const branches = createBranches(3, 1);
 
   test('branches of one chain with the same offer collapse into the nearest', () => {
     expect(getGroupIds(compare([500, 600, 500], { branches }))).toEqual(['b0,b2', 'b1']);

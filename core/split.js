@@ -32,18 +32,63 @@ function sumLowerCosts(firstCosts, secondCosts, limit) {
   return sum;
 }
 
-/** Tries every pair. Of equally good pairs, the one with the least combined distance wins. */
+/** Returns each chain's branch `indexes`, and `lowestCosts`, which none of its branches beats. */
+function groupByChain(branches, costs) {
+  const groupsByChainId = new Map();
+  branches.forEach(({ chainId }, index) => {
+    const group = groupsByChainId.get(chainId) ?? { indexes: [], lowestCosts: costs[index] };
+    group.indexes.push(index);
+    group.lowestCosts = group.lowestCosts.map((cost, line) => Math.min(cost, costs[index][line]));
+    groupsByChainId.set(chainId, group);
+  });
+  return [...groupsByChainId.values()];
+}
+
+/** Returns every pair of groups, and each group with itself, from the lowest `bound` on its cost. */
+function listGroupPairs(groups) {
+  return groups
+    .flatMap((firstGroup, index) =>
+      groups.slice(index).map((secondGroup) => ({
+        firstGroup,
+        secondGroup,
+        bound: sumLowerCosts(firstGroup.lowestCosts, secondGroup.lowestCosts, Infinity),
+      })),
+    )
+    .sort((first, second) => first.bound - second.bound);
+}
+
+/**
+ * Returns the indexes of the best pair, nearer first. Of equally good pairs, the one with the least
+ * combined distance wins. A whole chain is skipped when even its lowest costs lose.
+ */
 function findBestPair(basket) {
   const { branches } = basket;
   const costs = computeExcessCosts(basket);
   let best = { indexes: null, cost: Infinity, distance: Infinity };
-  for (let first = 0; first < branches.length; first += 1) {
-    for (let second = first + 1; second < branches.length; second += 1) {
-      const cost = sumLowerCosts(costs[first], costs[second], best.cost);
-      const distance = branches[first].distanceMeters + branches[second].distanceMeters;
-      if (cost < best.cost || (cost === best.cost && distance < best.distance)) {
-        best = { indexes: [first, second], cost, distance };
-      }
+
+  function tryPair(first, second) {
+    const cost = sumLowerCosts(costs[first], costs[second], best.cost);
+    const distance = branches[first].distanceMeters + branches[second].distanceMeters;
+    if (
+      first !== second &&
+      (cost < best.cost || (cost === best.cost && distance < best.distance))
+    ) {
+      best = { indexes: [Math.min(first, second), Math.max(first, second)], cost, distance };
+    }
+  }
+
+  const findContenders = (group, otherGroup) =>
+    group.indexes.filter(
+      (index) => sumLowerCosts(costs[index], otherGroup.lowestCosts, best.cost) <= best.cost,
+    );
+
+  for (const { firstGroup, secondGroup, bound } of listGroupPairs(groupByChain(branches, costs))) {
+    if (bound > best.cost) {
+      break;
+    }
+    const secondIndexes = findContenders(secondGroup, firstGroup);
+    for (const first of findContenders(firstGroup, secondGroup)) {
+      secondIndexes.forEach((second) => tryPair(first, second));
     }
   }
   return best.indexes;

@@ -8,7 +8,7 @@ import { findBestSplit } from './split.js';
 
 const OPTIONS = { seed: 1, numRuns: 500 };
 const arbitraryRows = fc
-  .integer({ min: 1, max: 7 })
+  .integer({ min: 1, max: 12 })
   .chain((branchCount) => createArbitraryRows(arbitraryPrice, branchCount));
 
 const findSplit = (...rows) => findBestSplit(createBasket(rows));
@@ -27,14 +27,15 @@ function findBestByBruteForce(rows, indexSets) {
 
 test('the split equals a brute-force search', () => {
   fc.assert(
-    fc.property(arbitraryRows, (rows) => {
+    fc.property(arbitraryRows, fc.integer({ min: 1, max: 5 }), (rows, chainCount) => {
       const indexes = [...rows[0].keys()];
       const singles = indexes.map((index) => [index]);
       const pairs = indexes.flatMap((first) => indexes.map((second) => [first, second]));
       const [single, pair] = [singles, pairs].map((sets) => findBestByBruteForce(rows, sets));
       const isWorthwhile =
         pair.missingCount < single.missingCount || single.total - pair.total >= 500;
-      expect(findSplit(...rows)).toEqual(isWorthwhile ? expect.objectContaining(pair) : null);
+      const split = findBestSplit(createBasket(rows, chainCount));
+      expect(split).toEqual(isWorthwhile ? expect.objectContaining(pair) : null);
     }),
     OPTIONS,
   );

@@ -5,11 +5,11 @@ import { AS_OF, NOW } from './catalogFixtures.js';
 
 export const HOUR_MS = 60 * 60 * 1000;
 
-/** Returns `count` branches of different chains with ids `b0`, `b1` and so on, nearest first. */
-export function createBranches(count) {
+/** Returns `count` branches with ids `b0`, `b1` and so on, nearest first, in `chainCount` chains. */
+export function createBranches(count, chainCount = count) {
   return Array.from({ length: count }, (_, index) => ({
     id: `b${index}`,
-    chainId: `chain${index}`,
+    chainId: `chain${index % chainCount}`,
     distanceMeters: 100 * (index + 1),
     priceUpdatedAt: AS_OF,
   }));
@@ -29,13 +29,13 @@ export function createOffers(cells) {
 }
 
 /** Prices one unit of each product. `rows` holds each product's `cells`, and `p0` is the first. */
-export function createBasket(rows) {
+export function createBasket(rows, chainCount) {
   const entries = rows.map((cells, index) => ({
     barcode: `p${index}`,
     quantity: 1,
     offers: createOffers(cells),
   }));
-  return priceBasket({ entries, branches: createBranches(rows[0].length), now: NOW });
+  return priceBasket({ entries, branches: createBranches(rows[0].length, chainCount), now: NOW });
 }
 
 export const arbitraryPrice = fc.integer({ min: 1, max: 3000 });

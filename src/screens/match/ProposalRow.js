@@ -1,19 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { CheckMark } from '../../components/CheckMark.js';
 import { Icon } from '../../components/Icon.js';
 import { QuantityStepper } from '../../components/QuantityStepper.js';
 import { Touchable } from '../../components/Touchable.js';
+import { selectListItem } from '../../store/listSelectors.js';
+import { changeQuantity } from '../../store/listThunks.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { SearchResultRow } from '../product/ProductRow.js';
 
-export function ProposalRow({
-  proposal: { listItem, product, isAccepted },
-  onToggle,
-  onChange,
-  onQuantityChange,
-}) {
+/** Without it, "6 bananas" would become 6 kg unnoticed. */
+function WeightQuestion({ id }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const quantity = useSelector((state) => selectListItem(state, id)?.quantity ?? 1);
+  return (
+    <View style={[styles.heading, styles.weight]}>
+      <AppText variant="caption" color="textSecondary" style={styles.weightNote}>
+        {t('match.byWeight')}
+      </AppText>
+      <QuantityStepper
+        isWeighted
+        quantity={quantity}
+        onChange={(nextQuantity) => dispatch(changeQuantity(id, nextQuantity))}
+      />
+    </View>
+  );
+}
+
+export function ProposalRow({ proposal: { listItem, product, isAccepted }, onToggle, onChange }) {
   const { t } = useTranslation();
   const name = listItem.customName;
   return (
@@ -47,15 +64,7 @@ export function ProposalRow({
           {t('match.noProposal')}
         </AppText>
       )}
-      {isAccepted && product.isWeighted && (
-        // "6 bananas" would otherwise become 6 kg unnoticed.
-        <View style={[styles.heading, styles.weight]}>
-          <AppText variant="caption" color="textSecondary" style={styles.weightNote}>
-            {t('match.byWeight')}
-          </AppText>
-          <QuantityStepper isWeighted quantity={listItem.quantity} onChange={onQuantityChange} />
-        </View>
-      )}
+      {isAccepted && product.isWeighted && <WeightQuestion id={listItem.id} />}
     </>
   );
 }

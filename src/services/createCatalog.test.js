@@ -194,3 +194,22 @@ test('a chain whose 200 branches all differ keeps each price apart', async () =>
     createRecord(200, (index) => [`alpha-${index}`, 500 + index]),
   );
 });
+
+test('a chain that needs several packs of each kind arrives whole', async () => {
+  const prices = createRecord(6500, (index) => [
+    1000 + index,
+    [500 + index, { description: `מבצע ${index}`, bundlePrice: 400 + index }],
+  ]);
+  const builtCatalog = createBuiltCatalog({ 'alpha-1': prices });
+  const { catalog } = await openSyncedPhone(builtCatalog);
+
+  const rows = await catalog.getBranchProducts({ branchId: 'alpha-1', limit: 7000 });
+
+  expect(
+    rows.map(({ product, offer: { price, promotions } }) => ({
+      barcode: product.barcode,
+      price,
+      promotions,
+    })),
+  ).toEqual(await builtCatalog.readOffers('alpha-1'));
+});

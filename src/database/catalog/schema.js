@@ -33,7 +33,7 @@ export const CATALOG_MIGRATIONS = [
       is_weighted INTEGER NOT NULL
     )`,
     `CREATE VIRTUAL TABLE product_search USING fts5(
-      terms, content = '', columnsize = 0, tokenize = "ascii tokenchars '%.'"
+      terms, content = '', columnsize = 0, prefix = '1', tokenize = "ascii tokenchars '%.'"
     )`,
     `CREATE TABLE promotion_sets (
       id INTEGER PRIMARY KEY,

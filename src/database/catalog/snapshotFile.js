@@ -43,10 +43,21 @@ export async function readSnapshotFile(database) {
   };
 }
 
-/** Creates the schema in an empty database. Nothing is flushed until the snapshot is complete. */
+/** Creates the schema in an empty database, whose commits are then not flushed to disk. */
 export async function beginSnapshotFile(database) {
   await database.execute('PRAGMA synchronous = OFF');
   await migrateDatabase(database, CATALOG_MIGRATIONS);
+}
+
+async function executeDurably(database, sql, params) {
+  await database.execute('PRAGMA synchronous = FULL');
+  await database.execute(sql, params);
+  await database.execute('PRAGMA synchronous = OFF');
+}
+
+/** Flushes every earlier write, with a commit that changes no value. */
+export function flushSnapshotFile(database) {
+  return executeDurably(database, `PRAGMA user_version = ${CATALOG_MIGRATIONS.length}`);
 }
 
 /** Writes the `snapshot` row durably, which makes the database complete. */
@@ -55,10 +66,9 @@ export async function writeSnapshotRow(
   sequence,
   { version, publishedAt, lastSyncAt, area },
 ) {
-  await database.execute('PRAGMA synchronous = FULL');
-  // This commit flushes the file, so the row cannot reach the disk before the data does.
-  await database.execute(`PRAGMA user_version = ${CATALOG_MIGRATIONS.length}`);
-  await database.execute('INSERT OR REPLACE INTO snapshot VALUES (1, ?, ?, ?, ?, ?)', [
+  // The row must not reach the disk before the data does.
+  await flushSnapshotFile(database);
+  await executeDurably(database, 'INSERT OR REPLACE INTO snapshot VALUES (1, ?, ?, ?, ?, ?)', [
     sequence,
     version,
     publishedAt,

@@ -2,9 +2,13 @@ import { groupBy } from '../../../core/pack/collections.js';
 import { splitIntoBatches } from '../../../core/splitIntoBatches.js';
 import { createOfferRows } from './offerRows.js';
 import { createSearchTerms } from './searchTerms.js';
+import { flushSnapshotFile } from './snapshotFile.js';
 
 // Rows cross to SQLite as one JSON array per statement, which is far faster than binding each.
-const ROWS_PER_STATEMENT = 2000;
+const ROWS_PER_STATEMENT = 1000;
+
+/** A flush per statement would be slow, and a single one at the end would be long. */
+const STATEMENTS_PER_FLUSH = 40;
 
 function createInsert(table, columns, rows) {
   const values = columns.map((_, index) => `value ->> ${index}`);
@@ -24,11 +28,17 @@ export function createSnapshotWriter(database, pause) {
   const productsByBarcode = new Map();
   let chainIds = [];
   let nextSetId = 1;
+  let statementCount = 0;
 
   async function insertRows(table, columns, rows) {
     for (const chunk of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+      await pause();
       await database.execute(...createInsert(table, columns, chunk));
       await pause();
+      statementCount += 1;
+      if (statementCount % STATEMENTS_PER_FLUSH === 0) {
+        await flushSnapshotFile(database);
+      }
     }
   }
 

@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import {
@@ -182,5 +184,17 @@ describe('the recovery screen', () => {
     await pressButton('ניסיון נוסף');
 
     expect(getControl('Scan', 'tab')).toBeOnTheScreen();
+  });
+
+  test('starts over after a confirmation when the lists’ file is corrupt', async () => {
+    const app = await renderApp();
+    writeFileSync(join(app.sqlite.directory, 'user.db'), 'Not a database. '.repeat(100));
+    await app.restart();
+    discardLoggedErrors();
+
+    await pressButton('להתחיל מחדש');
+    await pressButton('למחוק הכול');
+
+    expect(getControl('שימוש במיקום שלי')).toBeOnTheScreen();
   });
 });

@@ -51,3 +51,8 @@ export async function toggleChain(chainName) {
   await pressCheckbox(chainName);
   await pressButton('Back');
 }
+
+export async function chooseListAction(name) {
+  await pressButton('List options');
+  await pressButton(name);
+}

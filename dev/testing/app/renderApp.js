@@ -114,3 +114,5 @@ export async function renderApp({
     },
   };
 }
+
+export const renderList = (items, options) => renderApp({ tab: 'List', items, ...options });

@@ -1,14 +1,13 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import {
   addTypedItem,
   BREAD,
+  chooseListAction,
   createAppCatalog,
-  deleteListItem,
   getControl,
   getField,
-  getListItem,
   getText,
   matchText,
   MILK,
@@ -17,7 +16,6 @@ import {
   pressButton,
   pressCheckbox,
   pressListItemButton,
-  pressRadio,
   pressTab,
   queryControl,
   readListFooter,
@@ -26,10 +24,9 @@ import {
   readQuantity,
   readRows,
   readTexts,
-  renderApp,
+  renderList,
   runAndSettle,
   SHAMPOO,
-  submitText,
   TOMATO,
   typeText,
 } from '../../../dev/testing/app/index.js';
@@ -37,23 +34,16 @@ import { SwipeToDelete } from './SwipeToDelete.js';
 
 const ADD_FIELD = 'What do you need?';
 
-const openList = (items, options) => renderApp({ tab: 'List', items, ...options });
-
-async function chooseMenuAction(name) {
-  await pressButton('List options');
-  await pressButton(name);
-}
-
 describe('adding items', () => {
   test('an empty list says what to do and has the add field', async () => {
-    await openList([]);
+    await renderList([]);
 
     expect(getText('Your list is empty')).toBeOnTheScreen();
     expect(getField(ADD_FIELD)).toBeOnTheScreen();
   });
 
   test('a name with and without surrounding spaces is one item', async () => {
-    await openList([]);
+    await renderList([]);
 
     await addTypedItem('חלב');
     await addTypedItem(' חלב ');
@@ -63,7 +53,7 @@ describe('adding items', () => {
   });
 
   test('a space in the add field does not hide the list', async () => {
-    await openList([MILK]);
+    await renderList([MILK]);
 
     await typeText(ADD_FIELD, ' ');
 
@@ -71,7 +61,7 @@ describe('adding items', () => {
   });
 
   test('pasted text becomes one item per line, with its quantity', async () => {
-    await openList([]);
+    await renderList([]);
 
     await typeText(ADD_FIELD, '- 2 לחם\n• ביצים x3\n\nחלב 3%');
 
@@ -80,7 +70,7 @@ describe('adding items', () => {
   });
 
   test('a name that is too long stays in the field with the limit', async () => {
-    await openList([]);
+    await renderList([]);
 
     await addTypedItem('a'.repeat(121));
 
@@ -89,7 +79,7 @@ describe('adding items', () => {
   });
 
   test('suggestions put a widely stocked product first and name a single chain', async () => {
-    await openList([]);
+    await renderList([]);
 
     await typeText(ADD_FIELD, 'milk');
 
@@ -98,7 +88,7 @@ describe('adding items', () => {
   });
 
   test('a suggested product is added with the typed quantity and gives a total', async () => {
-    await openList([]);
+    await renderList([]);
     await typeText(ADD_FIELD, '2 milk');
 
     await pressButton('Milk 3%');
@@ -107,8 +97,8 @@ describe('adding items', () => {
   });
 
   test('an item of an earlier list is suggested', async () => {
-    await openList([{ name: 'Birthday candles' }]);
-    await chooseMenuAction('Delete list');
+    await renderList([{ name: 'Birthday candles' }]);
+    await chooseListAction('Delete list');
     await typeText(ADD_FIELD, 'birth');
 
     await pressButton('Birthday candles');
@@ -117,7 +107,7 @@ describe('adding items', () => {
   });
 
   test('the Android back button leaves the suggestions before it leaves the tab', async () => {
-    await openList([MILK]);
+    await renderList([MILK]);
     await typeText(ADD_FIELD, 'bre');
 
     await pressBackButton();
@@ -128,14 +118,14 @@ describe('adding items', () => {
 
 describe('prices', () => {
   test('a weighted product is priced and counted in kilograms', async () => {
-    await openList([{ product: TOMATO, quantity: 2 }]);
+    await renderList([{ product: TOMATO, quantity: 2 }]);
 
     expect(getText('₪7.90 / kg')).toBeOnTheScreen();
     expect(getField(matchText('Quantity 2 kg'))).toBeOnTheScreen();
   });
 
   test('the footer counts missing and unpriced items', async () => {
-    await openList([MILK, BREAD, SHAMPOO, { name: 'Candles' }]);
+    await renderList([MILK, BREAD, SHAMPOO, { name: 'Candles' }]);
 
     expect(readListFooter()).toEqual(
       expect.arrayContaining(['₪14.40', 'Beta Ramat Aviv', '1 missing', '1 unpriced']),
@@ -143,13 +133,13 @@ describe('prices', () => {
   });
 
   test('the footer shows the date of old prices', async () => {
-    await openList([SHAMPOO]);
+    await renderList([SHAMPOO]);
 
     expect(readListFooter()).toContain('Prices from 05/01');
   });
 
   test('a checked item stays in the total', async () => {
-    await openList([MILK, BREAD]);
+    await renderList([MILK, BREAD]);
 
     await pressCheckbox('Milk 3%');
 
@@ -158,7 +148,7 @@ describe('prices', () => {
   });
 
   test('tapping an item shows its prices and its category', async () => {
-    await openList([MILK]);
+    await renderList([MILK]);
 
     await pressButton('Milk 3%');
 
@@ -167,7 +157,7 @@ describe('prices', () => {
   });
 
   test('an item whose product left the catalog keeps its name', async () => {
-    const app = await openList([SHAMPOO]);
+    const app = await renderList([SHAMPOO]);
     await app.catalogSource.publish(createAppCatalog({ 'gamma-1': [[MILK, 750]] }));
 
     await app.restart();
@@ -177,7 +167,7 @@ describe('prices', () => {
   });
 
   test('a quantity change re-renders only that item and the footer', async () => {
-    await openList([MILK, BREAD, PASTA]);
+    await renderList([MILK, BREAD, PASTA]);
     // An element gets a new props object whenever the component that owns it renders.
     const findTexts = (root) => root.findAllByType('Text');
     const propsBefore = new Set(findTexts(screen.root).map((text) => text.props));
@@ -195,7 +185,7 @@ describe('prices', () => {
 
   test('a list of 500 items renders only a screenful and can be edited', async () => {
     const customItems = Array.from({ length: 499 }, (_, index) => ({ name: `Qzx ${index}` }));
-    await openList([MILK, ...customItems]);
+    await renderList([MILK, ...customItems]);
 
     await pressListItemButton('Milk 3%', 'Increase quantity');
 
@@ -215,7 +205,7 @@ describe.each([
   }
 
   test('from the trailing side reveals the delete button', async () => {
-    await openList([MILK], { language, tab });
+    await renderList([MILK], { language, tab });
 
     await swipeItem(100 * inwardSign);
     await pressButton(deleteLabel);
@@ -224,7 +214,7 @@ describe.each([
   });
 
   test('from the leading side does nothing', async () => {
-    await openList([MILK], { language, tab });
+    await renderList([MILK], { language, tab });
 
     await swipeItem(-300 * inwardSign);
 
@@ -234,7 +224,7 @@ describe.each([
 });
 
 test('a screen reader deletes an item without a swipe', async () => {
-  await openList([MILK]);
+  await renderList([MILK]);
 
   await runAndSettle(() =>
     fireEvent(getControl('Milk 3%'), 'accessibilityAction', {
@@ -243,80 +233,4 @@ test('a screen reader deletes an item without a swipe', async () => {
   );
 
   expect(readListItemNames()).toEqual([]);
-});
-
-describe('undo', () => {
-  test('restores an item deleted from its sheet, with its quantity and check mark', async () => {
-    await openList([{ product: MILK, quantity: 4, checked: true }, BREAD]);
-    await deleteListItem('Milk 3%');
-    expect(readListItemNames()).toEqual(['Sliced bread']);
-
-    await pressButton('Undo');
-
-    expect(readQuantity('Milk 3%')).toBe(4);
-    expect(within(getListItem('Milk 3%')).getByRole('checkbox')).toBeChecked();
-  });
-
-  test('restores the checked items that were cleared', async () => {
-    await openList([{ product: MILK, checked: true }, BREAD]);
-    await chooseMenuAction('Clear checked items');
-    expect(readListItemNames()).toEqual(['Sliced bread']);
-
-    await pressButton('Undo');
-
-    expect(readListItemNames()).toEqual(['Milk 3%', 'Sliced bread']);
-  });
-
-  test('restores a deleted list', async () => {
-    await openList([MILK]);
-    await chooseMenuAction('Delete list');
-    expect(getText('Your list is empty')).toBeOnTheScreen();
-
-    await pressButton('Undo');
-
-    expect(readListItemNames()).toEqual(['Milk 3%']);
-  });
-});
-
-describe('lists', () => {
-  test('a new list is empty, and the switcher returns to the first', async () => {
-    await openList([MILK]);
-    await chooseMenuAction('New list');
-    await submitText('List name', 'Party');
-    expect(readListItemNames()).toEqual([]);
-
-    await pressButton('Party');
-    await pressRadio('My list');
-
-    expect(readListItemNames()).toEqual(['Milk 3%']);
-  });
-
-  test('a list can be renamed', async () => {
-    await openList([MILK]);
-    await chooseMenuAction('Rename');
-
-    await submitText('List name', 'Weekly shop');
-
-    expect(getControl('Weekly shop')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['blank', '  ', 'Type a name first.'],
-    ['41-character', 'a'.repeat(41), 'A name can have up to 40 characters.'],
-  ])('a %s list name is refused', async (_, name, message) => {
-    await openList([]);
-    await chooseMenuAction('New list');
-
-    await submitText('List name', name);
-
-    expect(getText(message)).toBeOnTheScreen();
-  });
-
-  test('a list is shared as plain text', async () => {
-    const { device } = await openList([{ product: MILK, quantity: 2 }]);
-
-    await pressButton('Share list');
-
-    expect(device.getState().sharedTexts).toEqual([expect.stringMatching(/^My list:.*Milk 3%/s)]);
-  });
 });

@@ -1,6 +1,7 @@
 import {
   addTypedItem,
   BREAD,
+  chooseListAction,
   deleteListItem,
   getControl,
   getText,
@@ -14,7 +15,7 @@ import {
   readListFooter,
   readListItemNames,
   readOrder,
-  renderApp,
+  renderList,
   runAndSettle,
   TOMATO,
 } from '../../../dev/testing/app/index.js';
@@ -25,14 +26,12 @@ const BAKERY = 'Bakery';
 const BABY = 'Baby';
 const OTHER = 'Other';
 
-const openList = (items, options) => renderApp({ tab: 'List', items, ...options });
-
 /** Returns the category headings and the items under them, from top to bottom. */
 const readOutline = () => readOrder([PRODUCE, DAIRY, BAKERY, BABY, OTHER, ...readListItemNames()]);
 
 describe('categories', () => {
   test('a typed item falls under its category at once, offline', async () => {
-    await openList([], { device: { isOnline: false } });
+    await renderList([], { device: { isOnline: false } });
 
     await addTypedItem('לחמניות');
     await addTypedItem('Cucumbers');
@@ -41,7 +40,7 @@ describe('categories', () => {
   });
 
   test('the flat view has no headings and keeps the order of addition', async () => {
-    await openList([BREAD, TOMATO]);
+    await renderList([BREAD, TOMATO]);
 
     await pressRadio('Flat');
 
@@ -49,7 +48,7 @@ describe('categories', () => {
   });
 
   test('an item that was moved and deleted returns to the chosen category', async () => {
-    const app = await openList([{ name: 'Cucumbers' }]);
+    const app = await renderList([{ name: 'Cucumbers' }]);
     await moveListItem('Cucumbers', BABY);
     await deleteListItem('Cucumbers');
     await app.restart();
@@ -61,9 +60,8 @@ describe('categories', () => {
   });
 
   test('the shopper can reorder the categories', async () => {
-    await openList([TOMATO, MILK]);
-    await pressButton('List options');
-    await pressButton('Category order');
+    await renderList([TOMATO, MILK]);
+    await chooseListAction('Category order');
 
     await pressButton('Move Produce down');
     await pressButton('Back');
@@ -75,7 +73,7 @@ describe('categories', () => {
 describe('"Sort with AI"', () => {
   /** Starts sorting two items, and returns the function that answers the call. */
   async function startPendingSort() {
-    const { functions } = await openList([{ name: 'Qzx' }, { name: 'Wvk' }]);
+    const { functions } = await renderList([{ name: 'Qzx' }, { name: 'Wvk' }]);
     let answerSort;
     functions.sortCategories.mockReturnValue(new Promise((resolve) => (answerSort = resolve)));
     await pressButton('Sort with AI');
@@ -83,7 +81,7 @@ describe('"Sort with AI"', () => {
   }
 
   test('sends only the names of items without a default category', async () => {
-    const { functions } = await openList([MILK, { name: 'Qzx' }]);
+    const { functions } = await renderList([MILK, { name: 'Qzx' }]);
 
     await pressButton('Sort with AI');
 
@@ -109,7 +107,7 @@ describe('"Sort with AI"', () => {
   });
 
   test('is enabled again when the connection returns', async () => {
-    const { device } = await openList([MILK], { device: { isOnline: false } });
+    const { device } = await renderList([MILK], { device: { isOnline: false } });
 
     await runAndSettle(() => device.setOnline(true));
 
@@ -120,7 +118,7 @@ describe('"Sort with AI"', () => {
 
 describe('"Match products"', () => {
   async function openMatch(names) {
-    await openList(names.map((name) => ({ name })));
+    await renderList(names.map((name) => ({ name })));
     await pressButton('Match products');
   }
 

@@ -1,7 +1,22 @@
 import { StyleSheet, Text } from 'react-native';
 import { resolveParagraph } from '../../core/bidi.js';
 import { useDirection } from '../hooks/useDirection.js';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, typography, useTheme } from '../theme/index.js';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  typography,
+  useTheme,
+} from '../theme/index.js';
+
+function getMaxFontScale(variant, isCompact) {
+  if (isCompact) {
+    return MAX_COMPACT_FONT_SCALE;
+  }
+  return typography[variant].fontSize > typography.body.fontSize
+    ? MAX_HEADING_FONT_SCALE
+    : MAX_FONT_SCALE;
+}
 
 /** The app's only text element. `color` is a theme token, and `variant` a key of `typography`. */
 export function AppText({
@@ -22,7 +37,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant, isCompact)}
       style={[
         typography[variant],
         isCentered ? styles.centered : styles.start,

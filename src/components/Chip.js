@@ -13,7 +13,16 @@ const VARIANTS = {
 };
 
 /** A pill button. With `isSelected` set to true or false, it is one option of a group. */
-export function Chip({ label, icon, variant = 'outline', isSelected, isBusy, style, ...props }) {
+export function Chip({
+  label,
+  icon,
+  variant = 'outline',
+  isSelected,
+  isBusy,
+  isCompact,
+  style,
+  ...props
+}) {
   const { colors } = useTheme();
   const { background, border, foreground } = VARIANTS[isSelected ? 'selected' : variant];
   const pillColors = {
@@ -32,7 +41,13 @@ export function Chip({ label, icon, variant = 'outline', isSelected, isBusy, sty
       <View style={[styles.pill, pillColors]}>
         {isBusy && <ActivityIndicator size="small" color={colors[foreground]} />}
         {!isBusy && icon && <Icon name={icon} size={16} color={foreground} />}
-        <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          color={foreground}
+          isCompact={isCompact}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

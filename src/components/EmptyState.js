@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { createStyles, radii, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -6,11 +7,12 @@ import { Icon } from './Icon.js';
 /** A round icon, a title and a message, with the next actions as `children`. */
 export function EmptyState({ icon, title, message, isSmall = false, children }) {
   const styles = useStyles();
+  const hasSmallIcon = useIsLargeText() || isSmall;
   return (
     <View style={[styles.container, !isSmall && styles.fullHeight]}>
-      <View style={[styles.halo, isSmall && styles.smallHalo]}>
-        <View style={[styles.disc, isSmall && styles.smallDisc]}>
-          <Icon name={icon} size={isSmall ? 32 : 44} />
+      <View style={[styles.halo, hasSmallIcon && styles.smallHalo]}>
+        <View style={[styles.disc, hasSmallIcon && styles.smallDisc]}>
+          <Icon name={icon} size={hasSmallIcon ? 32 : 44} />
         </View>
       </View>
       <AppText role="heading" variant="heading" isCentered>

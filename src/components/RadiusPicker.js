@@ -18,6 +18,7 @@ export function RadiusPicker({ radiusKm, onChange, style }) {
         {RADIUS_OPTIONS_KM.map((optionKm) => (
           <Chip
             key={optionKm}
+            isCompact
             label={String(optionKm)}
             aria-label={formatRadius(optionKm)}
             isSelected={optionKm === radiusKm}

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useDirection } from '../hooks/useDirection.js';
-import { createStyles, fonts, MAX_FONT_SCALE, radii, spacing, useTheme } from '../theme/index.js';
+import {
+  createStyles,
+  fonts,
+  MAX_HEADING_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+} from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -41,7 +48,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           value={value}
           onChangeText={onChangeText}
           onFocus={() => {

@@ -22,6 +22,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
+/** Headings are large already, so they grow less, as the platforms' own do. */
+export const MAX_HEADING_FONT_SCALE = 1.6;
+
 /** The limit for text in bars and tiles whose size is fixed, as in the platforms' own bars. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 

@@ -50,11 +50,7 @@ export function BranchTotalRow({ branchTotal, winner, highestTotal }) {
       testID="branch-total"
       branch={branchTotal.branch}
       titleTag={isWinner && <Tag tone="cheapest" label={t('common.cheapest')} />}
-      value={
-        <View style={styles.total}>
-          <Total branchTotal={branchTotal} winner={winner} color={textColor} />
-        </View>
-      }
+      value={<Total branchTotal={branchTotal} winner={winner} color={textColor} />}
     >
       <CoverageTags branchTotal={branchTotal} />
       <View
@@ -71,7 +67,5 @@ export function BranchTotalRow({ branchTotal, winner, highestTotal }) {
 }
 
 const styles = StyleSheet.create({
-  // One width for the column keeps the bars on one scale.
-  total: { minWidth: 76, alignItems: 'flex-end' },
   bar: { height: 5, marginTop: spacing.xs, borderRadius: 3 },
 });

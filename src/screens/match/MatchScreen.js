@@ -63,11 +63,6 @@ export function MatchScreen({ navigation, route }) {
                   changeProposal(proposal.listItem, { isAccepted: !proposal.isAccepted })
                 }
                 onChange={() => setPickingItem(proposal.listItem)}
-                onQuantityChange={(quantity) =>
-                  changeProposal(proposal.listItem, {
-                    listItem: { ...proposal.listItem, quantity },
-                  })
-                }
               />
             )}
           />

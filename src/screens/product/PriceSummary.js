@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon.js';
 import { Price } from '../../components/Price.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { selectCurrentBranch } from '../../store/branchSelectors.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { CurrentBranchDialog } from './CurrentBranchDialog.js';
@@ -32,6 +33,7 @@ export function PriceSummary({ comparison, product, quantity, onTypingChange }) 
   const { t } = useTranslation();
   const { formatBranchName, formatPrice } = useFormatters();
   const currentBranch = useSelector(selectCurrentBranch);
+  const isStacked = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   useReportedFlag(isPickerOpen, onTypingChange);
   const { branchCount, lowestTotal, highestTotal, reference, saving } = comparison;
@@ -44,7 +46,7 @@ export function PriceSummary({ comparison, product, quantity, onTypingChange }) 
     <View>
       <View style={styles.answer}>
         <Price agorot={lowestTotal} variant="title" color="cheapest" isCompact />
-        <View style={styles.verdict}>
+        <View style={isStacked ? styles.stackedVerdict : styles.verdict}>
           <AppText variant="label" color="cheapest">
             {t(getVerdictKey(comparison, isAtReference), { saving: formatPrice(saving) })}
           </AppText>
@@ -65,7 +67,7 @@ export function PriceSummary({ comparison, product, quantity, onTypingChange }) 
         <AppText
           variant="captionStrong"
           color="primary"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.branchName}
         >
           {currentBranch
@@ -81,7 +83,8 @@ export function PriceSummary({ comparison, product, quantity, onTypingChange }) 
 
 const styles = StyleSheet.create({
   answer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  verdict: { flexGrow: 1, flexBasis: 170 },
+  verdict: { flex: 1 },
+  stackedVerdict: { width: '100%' },
   branchButton: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

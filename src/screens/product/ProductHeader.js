@@ -16,7 +16,7 @@ export function ProductHeader({ product, onClose }) {
     <View style={styles.header}>
       <CategoryTile category={getProductCategory(product)} size={52} />
       <View style={styles.names}>
-        <AppText role="heading" variant="subheading" isCompact style={styles.name}>
+        <AppText role="heading" variant="subheading" style={styles.name}>
           {product.name}
         </AppText>
         {details !== '' && (

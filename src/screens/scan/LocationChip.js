@@ -10,6 +10,7 @@ export function LocationChip({ variant }) {
   return (
     <Chip
       variant={variant}
+      isCompact
       icon="location"
       label={useLocationLabel().localityWithRadius}
       accessibilityHint={t('status.noBranches.changeLocation')}

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Sheet, SheetBody, SheetTextInput } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
-import { fonts } from '../../theme/index.js';
+import { fonts, MAX_COMPACT_FONT_SCALE } from '../../theme/index.js';
 
 function BarcodeForm({ onSubmit }) {
   const { t } = useTranslation();
@@ -35,6 +35,7 @@ function BarcodeForm({ onSubmit }) {
         icon="barcode-outline"
         label={t('scan.manualEntry.field')}
         inputMode="numeric"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         InputComponent={SheetTextInput}
         inputStyle={digits !== '' && styles.digits}
         value={digits}
@@ -65,5 +66,5 @@ export function ManualEntrySheet({ onSubmit, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  digits: { fontFamily: fonts.medium, fontSize: 20, letterSpacing: 1, writingDirection: 'ltr' },
+  digits: { fontFamily: fonts.medium, fontSize: 19, letterSpacing: 0.5, writingDirection: 'ltr' },
 });

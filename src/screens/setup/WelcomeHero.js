@@ -9,6 +9,7 @@ import { Price } from '../../components/Price.js';
 import { Row } from '../../components/Row.js';
 import { Tag } from '../../components/Tag.js';
 import { IconTile } from '../../components/Tiles.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { LANGUAGES } from '../../i18n/resources.js';
 import { setLanguage } from '../../store/settingsSlice.js';
 import { createStyles, spacing } from '../../theme/index.js';
@@ -20,11 +21,13 @@ export function WelcomeHero() {
   const styles = useStyles();
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
+  const isLargeText = useIsLargeText();
   const otherLanguage = i18n.language === 'he' ? 'en' : 'he';
   return (
     <HeaderPanel style={styles.hero}>
       <Chip
         variant="onHeader"
+        isCompact
         icon="language"
         label={LANGUAGES[otherLanguage].name}
         onPress={() => dispatch(setLanguage(otherLanguage))}
@@ -38,21 +41,23 @@ export function WelcomeHero() {
         <AppText color="onHeaderSecondary" isCentered>
           {t('setup.welcome.tagline')}
         </AppText>
-        <View aria-hidden style={styles.illustration}>
-          <Card>
-            <Row
-              leading={<IconTile icon="barcode-outline" />}
-              title={t('setup.welcome.exampleProduct')}
-              subtitle={t('setup.welcome.exampleDistance')}
-              value={
-                <>
-                  <Price agorot={ILLUSTRATION_PRICE} variant="heading" color="cheapest" />
-                  <Tag tone="cheapest" label={t('common.cheapest')} />
-                </>
-              }
-            />
-          </Card>
-        </View>
+        {!isLargeText && (
+          <View aria-hidden style={styles.illustration}>
+            <Card>
+              <Row
+                leading={<IconTile icon="barcode-outline" />}
+                title={t('setup.welcome.exampleProduct')}
+                subtitle={t('setup.welcome.exampleDistance')}
+                value={
+                  <>
+                    <Price agorot={ILLUSTRATION_PRICE} variant="heading" color="cheapest" />
+                    <Tag tone="cheapest" label={t('common.cheapest')} />
+                  </>
+                }
+              />
+            </Card>
+          </View>
+        )}
       </View>
     </HeaderPanel>
   );

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { PriceStatus } from '../../components/PriceStatus.js';
 import { Sheet, SheetBody } from '../../components/Sheet.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
 import { radii, spacing, useTheme } from '../../theme/index.js';
@@ -50,6 +51,7 @@ export function BranchMap({ branches, location }) {
   const { MapView } = useServices().map;
   const { width } = useWindowDimensions();
   const isOnline = useSelector(selectIsOnline);
+  const isLargeText = useIsLargeText();
   const mapRef = useRef(null);
   const [bounds, setBounds] = useState(() => getCircleBounds(location));
   const [stackedBranches, setStackedBranches] = useState(null);
@@ -107,7 +109,7 @@ export function BranchMap({ branches, location }) {
           <Banner tone="neutral" icon="cloud-offline-outline" message={t('stores.mapOffline')} />
         )}
       </View>
-      <View style={styles.overlay}>
+      <View style={[styles.overlay, styles.bottomOverlay]}>
         <IconButton
           variant="primary"
           icon="locate"
@@ -115,9 +117,11 @@ export function BranchMap({ branches, location }) {
           onPress={() => mapRef.current.fitBounds(getCircleBounds(location))}
           style={styles.recenter}
         />
-        <Card style={styles.nearest}>
-          <BranchRow hasChevron branch={branches[0]} note={t('product.nearest')} />
-        </Card>
+        {!isLargeText && (
+          <Card>
+            <BranchRow hasChevron branch={branches[0]} note={t('product.nearest')} />
+          </Card>
+        )}
       </View>
       {stackedBranches && (
         <ClusterSheet branches={stackedBranches} onClose={() => setStackedBranches(null)} />
@@ -132,6 +136,6 @@ const styles = StyleSheet.create({
   map: { ...StyleSheet.absoluteFill, top: -radii.sheet },
   overlay: { gap: spacing.sm, padding: spacing.lg, pointerEvents: 'box-none' },
   recenter: { alignSelf: 'flex-end' },
-  // The map provider's attribution must stay visible below the card.
-  nearest: { marginBottom: spacing.lg },
+  // The map provider's attribution must stay visible below the controls.
+  bottomOverlay: { marginBottom: spacing.lg },
 });

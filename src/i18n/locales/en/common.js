@@ -23,14 +23,15 @@ export const common = {
 
 export const tabs = { scan: 'Scan', list: 'List', stores: 'Stores', settings: 'Settings' };
 
+// A no-break space keeps an amount with its unit.
 export const units = {
-  g: '{{amount}} g',
-  kg: '{{amount}} kg',
-  ml: '{{amount}} ml',
-  l: '{{amount}} L',
-  m: '{{amount}} m',
-  unit: '{{amount}} pcs',
-  km: '{{amount}} km',
+  g: '{{amount}}\u00a0g',
+  kg: '{{amount}}\u00a0kg',
+  ml: '{{amount}}\u00a0ml',
+  l: '{{amount}}\u00a0L',
+  m: '{{amount}}\u00a0m',
+  unit: '{{amount}}\u00a0pcs',
+  km: '{{amount}}\u00a0km',
   kilogram: 'kg',
   perKilogram: 'per kg',
   byWeight: 'By weight',

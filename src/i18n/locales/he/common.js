@@ -24,14 +24,15 @@ export const common = {
 
 export const tabs = { scan: 'סריקה', list: 'רשימה', stores: 'סניפים', settings: 'הגדרות' };
 
+// A no-break space keeps an amount with its unit.
 export const units = {
-  g: '{{amount}} גרם',
-  kg: '{{amount}} ק״ג',
-  ml: '{{amount}} מ״ל',
-  l: '{{amount}} ליטר',
-  m: '{{amount}} מ׳',
-  unit: '{{amount}} יח׳',
-  km: '{{amount}} ק״מ',
+  g: '{{amount}}\u00a0גרם',
+  kg: '{{amount}}\u00a0ק״ג',
+  ml: '{{amount}}\u00a0מ״ל',
+  l: '{{amount}}\u00a0ליטר',
+  m: '{{amount}}\u00a0מ׳',
+  unit: '{{amount}}\u00a0יח׳',
+  km: '{{amount}}\u00a0ק״מ',
   kilogram: 'ק״ג',
   perKilogram: 'לק״ג',
   byWeight: 'לפי משקל',

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { SheetHost } from './src/components/SheetHost.js';
 import { Toast } from './src/components/Toast.js';
 import { eraseUserFiles } from './src/database/user/eraseUserFiles.js';
 import { DirectionContext } from './src/hooks/useDirection.js';
@@ -54,9 +54,9 @@ function StartedApp({ adapters, i18n }) {
       <ServicesContext value={app.services}>
         <ErrorBoundary fallbackRender={renderRecovery}>
           <NavigationRoot>
-            <PortalProvider>
+            <SheetHost>
               <RootNavigator />
-            </PortalProvider>
+            </SheetHost>
           </NavigationRoot>
           <Toast />
         </ErrorBoundary>

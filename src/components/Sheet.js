@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { createContext, useContext, useId, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useBackButton } from '../hooks/useBackButton.js';
 import { createStyles, getBottomPadding, radii, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
+import { useSheetRegistration } from './SheetHost.js';
 
 export { BottomSheetTextInput as SheetTextInput } from '@gorhom/bottom-sheet';
 
@@ -41,27 +42,33 @@ function Backdrop(backdropProps) {
   );
 }
 
-/**
- * A draggable sheet over the whole app, shown while it is mounted and its screen has focus.
- * It fits its content unless `snapPoints` are given. `children` must scroll: see SheetBody.
- */
-export function Sheet({ onClose, snapPoints, footer, hasBackdrop = true, children }) {
+// The library's own background and handle have English screen-reader labels and no action.
+function Background({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+function OpenSheet({ onClose, snapPoints, footer, hasBackdrop = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  useBackButton(onClose, isFocused);
+  // The portal host has no keys, so a sheet that replaces another would inherit its position.
+  const sheetKey = useId();
+  useSheetRegistration();
+  useBackButton(onClose);
   // A keyboard that was opened for the screen behind would cover the sheet.
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
 
-  if (!isFocused) {
-    return null;
-  }
   return (
     <Portal>
-      <FooterContext value={footer}>
-        <View aria-modal style={styles.overlay}>
+      <FooterContext key={sheetKey} value={footer}>
+        <View aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
           <BottomSheet
             accessible={false}
             enablePanDownToClose
@@ -70,9 +77,9 @@ export function Sheet({ onClose, snapPoints, footer, hasBackdrop = true, childre
             topInset={insets.top + spacing.sm}
             keyboardBlurBehavior="restore"
             backdropComponent={hasBackdrop ? Backdrop : undefined}
+            backgroundComponent={Background}
+            handleComponent={Handle}
             footerComponent={footer ? Footer : undefined}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
             onClose={onClose}
           >
             {children}
@@ -81,6 +88,14 @@ export function Sheet({ onClose, snapPoints, footer, hasBackdrop = true, childre
       </FooterContext>
     </Portal>
   );
+}
+
+/**
+ * A draggable sheet over the whole app, shown while it is mounted and its screen has focus.
+ * It fits its content unless `snapPoints` are given. `children` must scroll: see SheetBody.
+ */
+export function Sheet(sheetProps) {
+  return useIsFocused() ? <OpenSheet {...sheetProps} /> : null;
 }
 
 /** A sheet's scrolling content. With `title`, it starts with a heading and a close button. */
@@ -109,11 +124,18 @@ const useStyles = createStyles((colors) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handle: { width: 40, backgroundColor: colors.border },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    backgroundColor: colors.border,
+    borderRadius: 2,
+  },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
   titleBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },

@@ -23,13 +23,13 @@ export const queryControl = (name, role = 'button') =>
 
 const joinText = (node) => (typeof node === 'string' ? node : node.children.map(joinText).join(''));
 
-/** Returns the texts in `element` that are not decorative, without direction marks. */
+/** Returns the texts in `element` that are not decorative, without direction marks or no-break spaces. */
 export function readTexts(element) {
   if (typeof element === 'string' || element.props['aria-hidden']) {
     return [];
   }
   return element.type === 'Text'
-    ? [joinText(element).replace(new RegExp(BIDI_MARK, 'g'), '')]
+    ? [joinText(element).replace(new RegExp(BIDI_MARK, 'g'), '').replaceAll('\u00a0', ' ')]
     : element.children.flatMap(readTexts);
 }
 

@@ -54,6 +54,7 @@ function OfferList({ product, offers, quantity, onTypingChange, onClose, childre
   return (
     <BottomSheetFlatList
       enableFooterMarginAdjustment
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       data={groups}
       keyExtractor={(group) => group.branch.id}

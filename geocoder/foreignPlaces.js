@@ -11,7 +11,9 @@ const CITIES_AND_REGIONS = `
   מומבאי, סיאול, קהיר, אלכסנדריה, טאבה, דהב, נואיבה, שארם א-שייח, סיני, עמאן, עמן, רבת עמון, עקבה,
   פטרה, אירביד, ביירות, צור, צידון, דמשק, חלב, בגדד, טהרן, דובאי, אבו דאבי, דוחא, ריאד, מכה, מרקש,
   קזבלנקה, עזה, רפיח, חאן יונס, רמאללה, שכם, ג'נין, יריחו, בית לחם, טול כרם, קלקיליה, ארה"ב, אנגליה,
-  אמריקה, אירופה, אפריקה, אסיה,
+  אמריקה, אירופה, אפריקה, אסיה, אורלנדו, דנוור, סיאטל, דאלאס, יוסטון, אטלנטה, אוטווה, ליברפול, גלזגו,
+  טורינו, בולוניה, ורונה, פיזה, ולנסיה, סביליה, מלגה, פורטו, לודז', רודוס, קורפו, כרתים, איזמיר,
+  טירנה, בלגרד, זגרב, טאלין, ירוואן, טשקנט, ניירובי, מנילה, לימה, הוואנה, האנוי, אל עריש, טריפולי,
   Barcelona, Milan, Milano, Roma, Venice, Naples, Florence, Munich, Frankfurt, Hamburg, Geneva, Basel,
   Antwerp, Manchester, Liverpool, Oxford, Cambridge, Marseille, Lyon, Nice, Krakow, Odessa, Uman, Kyiv,
   Larnaca, Limassol, Paphos, Ankara, Antalya, Brooklyn, Manhattan, Queens, Miami, Boston, Washington,
@@ -23,7 +25,8 @@ const CITIES_AND_REGIONS = `
   Delaware, Florida, Hawaii, Idaho, Illinois, Indiana, Iowa, Kansas, Kentucky, Louisiana, Maine,
   Maryland, Massachusetts, Michigan, Minnesota, Mississippi, Missouri, Montana, Nebraska, Nevada,
   New Hampshire, New Jersey, New Mexico, Carolina, Dakota, Ohio, Oklahoma, Oregon, Pennsylvania,
-  Rhode Island, Tennessee, Texas, Utah, Vermont, Virginia, Wisconsin, Wyoming`;
+  Rhode Island, Tennessee, Texas, Utah, Vermont, Virginia, Wisconsin, Wyoming, El Arish, Arish, Qalqilya,
+  Salfit, AZ, CA, CT, GA, MA, MD, MI, NC, OH, PA, TX, VA, WA`;
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 

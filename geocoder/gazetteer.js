@@ -1,4 +1,5 @@
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
+import { memoize } from '../core/pack/collections.js';
 import { readGazetteerFile } from './gazetteerFile.js';
 import { createFeatureEntries, createLocalityEntries } from './nameEntries.js';
 import { createNameIndex } from './nameIndex.js';
@@ -8,22 +9,23 @@ import { createNameIndex } from './nameIndex.js';
  * such as a mall, an industrial zone or a neighbourhood.
  */
 export function openGazetteer(dataDirectory) {
-  const { localities, codesByFeatureKey, readFeatures } = readGazetteerFile(dataDirectory);
+  const { localities, readFeatures, findLocalityCodes } = readGazetteerFile(dataDirectory);
   const localitiesByCode = new Map(localities.map((locality) => [locality.code, locality]));
-  const featureIndexes = new Map();
-
-  function getFeatureIndex(locality) {
-    if (!featureIndexes.has(locality)) {
-      featureIndexes.set(locality, createNameIndex(createFeatureEntries(readFeatures(locality))));
-    }
-    return featureIndexes.get(locality);
-  }
+  const getFeatures = memoize(readFeatures);
+  const getFeatureIndex = memoize((locality) =>
+    createNameIndex(createFeatureEntries(getFeatures(locality))),
+  );
 
   function findLocalitiesWithFeature(name) {
-    const codes = codesByFeatureKey.get(createNameKey(name)) ?? [];
-    return codes.map((code) => localitiesByCode.get(code));
+    return findLocalityCodes(createNameKey(name)).map((code) => localitiesByCode.get(code));
   }
 
   const localityIndex = createNameIndex(createLocalityEntries(localities));
-  return { localitiesByCode, localityIndex, getFeatureIndex, findLocalitiesWithFeature };
+  return {
+    localitiesByCode,
+    localityIndex,
+    getFeatures,
+    getFeatureIndex,
+    findLocalitiesWithFeature,
+  };
 }

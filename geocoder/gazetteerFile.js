@@ -1,11 +1,14 @@
-// The file is gzipped JSON lines: the localities, the feature keys, then each locality's features.
-// A query needs the features of a few localities, so the other lines are never parsed.
+// The file is gzipped JSON lines: a header, each locality's features, then the feature keys in
+// shards by first letter. A query needs a few of these lines, so the others are never parsed.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
-import { groupBy } from '../core/pack/collections.js';
+import { groupBy, memoize } from '../core/pack/collections.js';
+
+// One output buffer for the whole file saves a second copy of it.
+const GUNZIP_CHUNK_BYTES = 2 ** 25;
 
 function getFilePath(dataDirectory) {
   // A bundle passes its own directory and may have no `import.meta.url`.
@@ -29,12 +32,38 @@ function listCodesByFeatureKey(localities) {
   ]);
 }
 
+/** A stored feature. Its geometry is most of its size, so it stays JSON text until first used. */
+class Feature {
+  #geometry;
+
+  constructor(storedFeature) {
+    Object.assign(this, storedFeature);
+  }
+
+  get points() {
+    return (this.#geometry ??= JSON.parse(this.geometryJson))[0];
+  }
+
+  get houses() {
+    return (this.#geometry ??= JSON.parse(this.geometryJson))[1];
+  }
+}
+
+const serializeFeature = ({ points, houses, ...properties }) => ({
+  ...properties,
+  geometryJson: JSON.stringify([points, houses]),
+});
+
 /** Writes `buildGazetteer`'s result to `dataDirectory`, by default geocoder/data/. */
 export function writeGazetteerFile(localities, dataDirectory) {
+  const keyShards = groupBy(listCodesByFeatureKey(localities), ([key]) => key[0]);
   const lines = [
-    localities.map(({ features, ...locality }) => locality),
-    listCodesByFeatureKey(localities),
-    ...localities.map((locality) => locality.features),
+    {
+      localities: localities.map(({ features, ...locality }) => locality),
+      keyInitials: [...keyShards.keys()],
+    },
+    ...localities.map((locality) => locality.features.map(serializeFeature)),
+    ...keyShards.values(),
   ];
   const text = lines.map((line) => `${JSON.stringify(line)}\n`).join('');
   writeFileSync(getFilePath(dataDirectory), gzipSync(text, { level: 9 }));
@@ -50,15 +79,19 @@ function splitLines(buffer) {
   return lines;
 }
 
-/** Returns the `localities`, `codesByFeatureKey`, and `readFeatures(locality)`. */
+/** Returns the `localities`, `readFeatures(locality)` and `findLocalityCodes(featureKey)`. */
 export function readGazetteerFile(dataDirectory) {
-  const [localitiesLine, keysLine, ...featureLines] = splitLines(
-    gunzipSync(readFileSync(getFilePath(dataDirectory))),
+  const [headerLine, ...lines] = splitLines(
+    gunzipSync(readFileSync(getFilePath(dataDirectory)), { chunkSize: GUNZIP_CHUNK_BYTES }),
   );
-  const localities = JSON.parse(localitiesLine);
+  const { localities, keyInitials } = JSON.parse(headerLine);
+  const keyLines = lines.slice(localities.length);
+  const getKeyShard = memoize((shardIndex) => new Map(JSON.parse(keyLines[shardIndex] ?? '[]')));
   return {
     localities,
-    codesByFeatureKey: new Map(JSON.parse(keysLine)),
-    readFeatures: (locality) => JSON.parse(featureLines[localities.indexOf(locality)]),
+    readFeatures: (locality) =>
+      JSON.parse(lines[localities.indexOf(locality)]).map((stored) => new Feature(stored)),
+    findLocalityCodes: (featureKey) =>
+      getKeyShard(keyInitials.indexOf(featureKey[0])).get(featureKey) ?? [],
   };
 }

@@ -1,11 +1,13 @@
 import { isForeignPlace } from './foreignPlaces.js';
 import { interpretAddress } from './interpretAddress.js';
 import { isLocated, locateMatches } from './locateMatches.js';
+import { matchAcrossBorder } from './matchAcrossBorder.js';
 import { isCity } from './matchLocalities.js';
 import { findSinglePlace, matchNationwide, MAX_CANDIDATE_COUNT } from './matchNationwide.js';
 import { isExactMatch } from './nameEntries.js';
 import { hasNumber, hasSeveralWords, parseAddress } from './parseAddress.js';
 import { INVALID_ADDRESS_MESSAGE, isValidAddress } from './validateAddress.js';
+import { AMBIGUOUS_ENGLISH_WORDS } from './vocabulary.js';
 
 function createAnswer(locality, featureMatches) {
   const { lat, lng, precision, feature, houseNumber } = locateMatches(locality, featureMatches);
@@ -32,7 +34,9 @@ function answerReading(gazetteer, { localityMatch, featureMatches }) {
     .findExact(span.name)
     .find(({ entry }) => entry.feature.isDistrict);
   const answer = createAnswer(locality, district ? [{ feature: district.entry.feature }] : []);
-  return { ...answer, precision: 'locality', isStreetUnmatched: !isAlone };
+  // A locality alone has the position that the phone's list gives it.
+  const { lat, lng } = isAlone && !district ? locality : answer;
+  return { ...answer, lat, lng, precision: 'locality', isStreetUnmatched: !isAlone };
 }
 
 /** Answers an address that is only the name of the streets or sites in `results`. */
@@ -44,7 +48,8 @@ function answerWithoutLocality(gazetteer, results, reading) {
     const allCandidates = [answerReading(gazetteer, reading), ...candidates];
     return { notFound: true, candidates: allCandidates.slice(0, MAX_CANDIDATE_COUNT) };
   }
-  if (match.houseNumber === null && isForeignPlace(match.span.name)) {
+  const { name } = match.span;
+  if (match.houseNumber === null && (isForeignPlace(name) || AMBIGUOUS_ENGLISH_WORDS.has(name))) {
     return { notFound: true };
   }
   const isSpecific = match.houseNumber !== null || hasSeveralWords(match.span);
@@ -80,5 +85,13 @@ export function geocodeAddress(gazetteer, address) {
   if (results.length > 0) {
     return answerWithoutLocality(gazetteer, results, reading);
   }
-  return reading ? answerReading(gazetteer, reading) : { notFound: true };
+  if (!reading) {
+    return { notFound: true };
+  }
+  const neighbor =
+    reading.featureMatches.length === 0 &&
+    matchAcrossBorder(gazetteer, tokens, reading.localityMatch);
+  return neighbor
+    ? createAnswer(neighbor.locality, neighbor.featureMatches)
+    : answerReading(gazetteer, reading);
 }

@@ -53,10 +53,25 @@ describe('a street address', () => {
     ['אילת 10 חולון', 'אילת 10, חולון'],
     ['חולון אילת 10', 'אילת 10, חולון'],
     ['הרצל 5 שדרות', 'הרצל 5, שדרות'],
+    ['7059 5, נצרת', 'רחוב 7059 5, נצרת'],
     ['רחוב 7059 5 נצרת', 'רחוב 7059 5, נצרת'],
   ])('tells the street from the locality in %s', (address, label) => {
     expect(geocodeAddress(address).label).toBe(label);
   });
+});
+
+describe('an address that names the wrong locality', () => {
+  test('is found just across the border, and labelled with its own locality', () => {
+    expect(geocodeAddress('החילזון 3, תל אביב').label).toBe('החילזון 3, רמת גן');
+  });
+
+  test('matches only the locality when the street is far from the border', () => {
+    expect(geocodeAddress('בוגרשוב 20, חולון').isStreetUnmatched).toBe(true);
+  });
+});
+
+test('a site outranks a street that shares one of its words', () => {
+  expect(geocodeAddress('רמת אביב 25, תל אביב').precision).toBe('site');
 });
 
 describe('a locality', () => {
@@ -66,6 +81,10 @@ describe('a locality', () => {
       precision: 'locality',
       isStreetUnmatched: false,
     });
+  });
+
+  test('is found with its type first', () => {
+    expect(geocodeAddress('מושב בן שמן').label).toBe('בן שמן (מושב)');
   });
 
   test('is the answer for an unknown street, and says so', () => {
@@ -107,6 +126,9 @@ describe('text that is no address in Israel', () => {
     'שדרות רוטשילד 1, פריז',
     'qwerty',
     'screen',
+    'colon',
+    'door',
+    'איפה',
     'אור גדול מאוד',
     '12345',
     ' ',

@@ -5,6 +5,7 @@ import { isForeignPlace } from './foreignPlaces.js';
 import { matchFeatures } from './matchFeatures.js';
 import { isCity, matchLocalities } from './matchLocalities.js';
 import { createLocalityEntries, isExactMatch } from './nameEntries.js';
+import { TYPO_COST } from './nameIndex.js';
 import {
   getNeighbors,
   hasNumber,
@@ -12,12 +13,15 @@ import {
   isOverlapping,
   listSpans,
 } from './parseAddress.js';
-import { isLatin, isNumber, isTypeWord } from './vocabulary.js';
+import { AMBIGUOUS_ENGLISH_WORDS, isLatin, isNumber, isTypeWord } from './vocabulary.js';
 
 const MAX_READING_COUNT = 6;
 const FEATURE_SCORE_WEIGHT = 0.8;
 const MIN_HEBREW_LETTER_COUNTS = { city: 4, village: 6 };
 const MIN_LATIN_LETTER_COUNTS = { city: 5, village: 7 };
+// With nothing else in the address, "איפה" and "colon" are words and not typos of חיפה and Holon.
+const MIN_LONE_HEBREW_TYPO_LETTER_COUNTS = { city: 5, village: 8 };
+const MIN_LONE_LATIN_TYPO_LETTER_COUNTS = { city: 6, village: 9 };
 const MIN_CONFIRMED_LETTER_COUNT = 3;
 const MAX_LATIN_EDIT_RATIO = 0.23;
 const MIN_UNMISTAKABLE_LETTER_COUNT = 8;
@@ -39,10 +43,19 @@ function hasForeignPlace(tokens, { localityMatch, featureMatches }) {
   });
 }
 
+function getMinLetterCounts({ span, cost, isAlone }) {
+  if (isAlone && cost >= TYPO_COST && !hasSeveralWords(span)) {
+    return isLatin(span.name)
+      ? MIN_LONE_LATIN_TYPO_LETTER_COUNTS
+      : MIN_LONE_HEBREW_TYPO_LETTER_COUNTS;
+  }
+  return isLatin(span.name) ? MIN_LATIN_LETTER_COUNTS : MIN_HEBREW_LETTER_COUNTS;
+}
+
 /** True when an inexact spelling is unlikely to be another word. */
-function isCloseEnough({ locality, span }) {
-  const minLetterCounts = isLatin(span.name) ? MIN_LATIN_LETTER_COUNTS : MIN_HEBREW_LETTER_COUNTS;
-  if (span.letterCount < minLetterCounts[isCity(locality) ? 'city' : 'village']) {
+function isCloseEnough(localityMatch) {
+  const { locality, span } = localityMatch;
+  if (span.letterCount < getMinLetterCounts(localityMatch)[isCity(locality) ? 'city' : 'village']) {
     return false;
   }
   // Hebrew omits vowels, so many English words could transliterate a name: "screen" for זכרון.
@@ -61,7 +74,9 @@ function isWrittenAsStreet(tokens, { span, hasStreetType, hasHouseNumber, isLast
 
 function isCredibleWithoutStreet(tokens, localityMatch) {
   const { locality, span, isAlone, isAtEdge, isOwnSegment, hasLocalityPrefix } = localityMatch;
-  if (isTypeWord(span.name) && !isCity(locality) && !hasLocalityPrefix) {
+  const isCommonWord =
+    AMBIGUOUS_ENGLISH_WORDS.has(span.name) || (isTypeWord(span.name) && !isCity(locality));
+  if (isCommonWord && !hasLocalityPrefix) {
     return false;
   }
   if (localityMatch.hasHouseNumber && !localityMatch.isLast) {
@@ -83,9 +98,6 @@ function isCredibleWithoutStreet(tokens, localityMatch) {
  */
 function isCredible(tokens, { localityMatch, featureMatches: [featureMatch] }) {
   const { span, isAtEdge } = localityMatch;
-  if (isWrittenAsStreet(tokens, localityMatch)) {
-    return false;
-  }
   if (!featureMatch?.isComplete) {
     return isCredibleWithoutStreet(tokens, localityMatch);
   }
@@ -105,6 +117,7 @@ const scoreReading = ({ localityMatch, featureMatches }) =>
 export function interpretAddress(gazetteer, tokens) {
   const readings = matchLocalities(gazetteer, tokens)
     .slice(0, MAX_READING_COUNT)
+    .filter((localityMatch) => !isWrittenAsStreet(tokens, localityMatch))
     .map((localityMatch) => ({
       localityMatch,
       featureMatches: matchFeatures(gazetteer, tokens, localityMatch),

@@ -18,17 +18,32 @@ export function findMeetingPoint(feature, otherFeature) {
   return findMinimum(meetings, ({ gap }) => gap);
 }
 
-/** Returns where the cross street or the mall `landmark` is on `street`, if it is. */
-function findLandmarkPoint(street, landmark) {
+/** Returns `estimate` moved to the cross street or site `landmark`, if that is on `street`. */
+function findLandmarkPoint(street, landmark, estimate) {
   const { point, gap } = findMeetingPoint(street, landmark);
-  if (!landmark.isSite) {
-    return gap <= MAX_CORNER_GAP_METERS ? point : undefined;
+  if (gap > (landmark.isSite ? MAX_SITE_GAP_METERS : MAX_CORNER_GAP_METERS)) {
+    return undefined;
   }
   const center = findCentralPoint(landmark.points);
   const isCompact = landmark.points.every(
     (sitePoint) => getPointDistance(sitePoint, center) <= MAX_SITE_RADIUS_METERS,
   );
-  return isCompact && gap <= MAX_SITE_GAP_METERS ? center : undefined;
+  // A mall is a better guide than an interpolated number; the rest only beat a rough estimate.
+  if (landmark.isSite && isCompact) {
+    return center;
+  }
+  if (estimate.precision === 'house') {
+    return undefined;
+  }
+  if (!landmark.isSite) {
+    return point;
+  }
+  const isInSite = (streetPoint) =>
+    getPointDistance(streetPoint, findNearestPoint(landmark.points, streetPoint)) <=
+    MAX_SITE_GAP_METERS;
+  return isInSite(estimate.point)
+    ? undefined
+    : findNearestPoint(street.points.filter(isInSite), estimate.point);
 }
 
 function estimatePoint(feature, houseNumber, otherMatches) {
@@ -40,24 +55,22 @@ function estimatePoint(feature, houseNumber, otherMatches) {
       ? { point: findCentralPoint(feature.points), precision: 'street' }
       : estimateHousePoint(feature, houseNumber);
   const isKnownHouse = feature.houses.some((house) => house[2] === houseNumber);
-  // A mall is a better guide than an interpolated number; a corner only beats a rough estimate.
   const landmarkPoint = otherMatches
     .map((match) => match.feature)
     .filter((landmark) => landmark !== feature && !isKnownHouse)
-    .filter((landmark) => landmark.isSite || estimate.precision !== 'house')
-    .map((landmark) => findLandmarkPoint(feature, landmark))
+    .map((landmark) => findLandmarkPoint(feature, landmark, estimate))
     .find(Boolean);
   return { ...estimate, point: landmarkPoint ?? estimate.point };
 }
 
 /**
  * Returns `{ lat, lng, precision, feature, houseNumber }` for the first located member of
- * `featureMatches`, refined by the others, or the centre of `locality` when there is none.
+ * `featureMatches`, refined by the others, or the activity centre of `locality` when there is none.
  */
 export function locateMatches(locality, featureMatches) {
   const [match, ...otherMatches] = featureMatches.filter(isLocated);
   if (!match) {
-    return { lat: locality.lat, lng: locality.lng, precision: 'locality' };
+    return { ...unprojectPoint(locality.activityCenter, locality), precision: 'locality' };
   }
   const { feature } = match;
   const hasHouseNumber = !feature.isSite && isHouseNumber(match.houseNumber);

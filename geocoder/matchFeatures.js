@@ -1,6 +1,7 @@
 import { findMinimum } from '../core/localities/findMinimum.js';
-import { NAME_COSTS } from './nameEntries.js';
+import { isExactMatch, NAME_COSTS } from './nameEntries.js';
 import {
+  canBeMisspelled,
   findAdjacentNumber,
   findDetachedNumber,
   getNeighbors,
@@ -69,9 +70,11 @@ function scoreMatch({ feature, span, houseNumber, cost, isComplete, isGeneric })
   const letterScore = span.letterCount * (isGeneric ? GENERIC_NAME_WEIGHT : 1);
   const numberScore = houseNumber !== null && !feature.isSite ? NUMBERED_STREET_BONUS : 0;
   // Of two streets that match about as well, the longer one has more addresses.
-  const relativeSize = feature.isDistrict
-    ? 1
-    : Math.min(1, feature.points.length / LARGE_STREET_POINT_COUNT);
+  // A site's own name also outranks a street that has it as a synonym.
+  const relativeSize =
+    feature.isDistrict || (feature.isSite && cost === 0)
+      ? 1
+      : Math.min(1, feature.points.length / LARGE_STREET_POINT_COUNT);
   return (
     (letterScore + numberScore) * (1 - cost) +
     relativeSize * MAX_STREET_SIZE_BONUS -
@@ -90,21 +93,34 @@ function matchSpan(gazetteer, tokens, span, { locality, span: localitySpan }) {
     (isComplete &&
       cost <= NAME_COSTS.aliases &&
       (!feature.isSite || locality.population <= MAX_GENERIC_SITE_POPULATION));
-  const matches = gazetteer
-    .getFeatureIndex(locality)
-    .findClosest(name)
+  const { findClosest, findExact } = gazetteer.getFeatureIndex(locality);
+  const findNames = canBeMisspelled(tokens, span) ? findClosest : findExact;
+  const matches = findNames(name)
     .map(({ entry: { feature, nameCost }, spellingCost }) => {
       const cost = nameCost + spellingCost;
       return { feature, span, houseNumber, cost, isComplete, isGeneric };
     })
     .filter((match) => match.cost <= MAX_COST && isIdentified(match))
     .filter((match) => isComplete || isSafeWhenIncomplete(span, match))
-
     .map((match) => ({ ...match, score: scoreMatch(match) }));
   const bestMatch = findMinimum(matches, (match) => -match.score);
   return bestMatch && !isRepeatedLocality(gazetteer, tokens, bestMatch, locality)
     ? bestMatch
     : undefined;
+}
+
+/** True for the street that "אביב" could mean, inside the exact name "רמת אביב". */
+function isFragment(match, matches) {
+  const containsMatch = ({ span }) =>
+    span.start <= match.span.start &&
+    span.end >= match.span.end &&
+    span.letterCount > match.span.letterCount;
+  return (
+    !isExactMatch(match) &&
+    matches.some(
+      (other) => isExactMatch(other) && other.feature.points.length > 0 && containsMatch(other),
+    )
+  );
 }
 
 /** An unlocated "אזור תעשיה סגולה" leaves the located site "סגולה" as a fallback. */
@@ -124,6 +140,7 @@ export function matchFeatures(gazetteer, tokens, localityMatch) {
     .filter((span) => tokens.slice(span.start, span.end).some((token) => token.isSignificant))
     .map((span) => matchSpan(gazetteer, tokens, span, localityMatch))
     .filter(Boolean)
+    .filter((match, index, allMatches) => !isFragment(match, allMatches))
     .sort((first, second) => second.score - first.score);
   const selectedMatches = [];
   for (const match of matches) {

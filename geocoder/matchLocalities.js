@@ -1,6 +1,6 @@
 import { normalizeName } from '../core/localities/tokenizeAddress.js';
 import { groupBy } from '../core/pack/collections.js';
-import { getNeighbors, listSpans, listTokensOutside } from './parseAddress.js';
+import { canBeMisspelled, getNeighbors, listSpans, listTokensOutside } from './parseAddress.js';
 import {
   expandAbbreviations,
   FILLER_WORDS,
@@ -31,10 +31,13 @@ function isAbbreviation({ name, locality }) {
   return isShortAlias || /^. /.test(name);
 }
 
-function findLocalityNames(span, localityIndex) {
-  const matches = localityIndex
-    .findClosest(span.name)
-    .filter(({ entry, spellingCost }) => spellingCost === 0 || !isAbbreviation(entry));
+function findLocalityNames(tokens, span, localityIndex) {
+  const findNames = canBeMisspelled(tokens, span)
+    ? localityIndex.findClosest
+    : localityIndex.findExact;
+  const matches = findNames(span.name).filter(
+    ({ entry, spellingCost }) => spellingCost === 0 || !isAbbreviation(entry),
+  );
   if (!span.name.startsWith('ב') || matches.some((match) => match.spellingCost === 0)) {
     return matches;
   }
@@ -87,7 +90,7 @@ export function matchLocalities(gazetteer, tokens) {
         (position.isLast ? LAST_POSITION_BONUS : 0) +
         (position.isOwnSegment ? OWN_SEGMENT_BONUS : 0) -
         (position.hasStreetType || position.hasHouseNumber ? STREET_ROLE_PENALTY : 0);
-      return findLocalityNames(span, gazetteer.localityIndex).map(
+      return findLocalityNames(tokens, span, gazetteer.localityIndex).map(
         ({ entry, spellingCost: cost }) => {
           const evidence = span.letterCount + Math.log10(entry.locality.population + 10);
           const score = evidence * (1 - cost) + positionScore;

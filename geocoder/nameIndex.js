@@ -1,24 +1,31 @@
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
 import { groupBy } from '../core/pack/collections.js';
 import { createPhoneticKey, isOneEditApart } from './spelling.js';
-import { createConsonantKey, getTransliterationCost } from './transliteration.js';
+import {
+  createConsonantFilter,
+  createConsonantKey,
+  getTransliterationCost,
+} from './transliteration.js';
 import { isLatin } from './vocabulary.js';
 
 // A cost is the fraction of a match's score that an inexact spelling loses.
 const PHONETIC_COST = 0.15;
-const TYPO_COST = 0.25;
+export const TYPO_COST = 0.25;
 const MIN_TRANSLITERATION_COST = 0.1;
 const TRANSLITERATION_COST_SCALE = 0.2;
-const MAX_ALIGNMENT_COST = 1;
 
 const MIN_INEXACT_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 
-/** Groups `entries` into arrays without spare capacity, which would triple the table's memory. */
+/** The Hebrew and Arabic articles alternate in names: הגליל and אלגליל. */
+const removeArticle = (name) => name.replace(/^(?:ה|אל ?)/, '');
+
+/** Groups `entries` by key, and returns the table's `getKeys()` and `getEntries(key)`. */
 function createTable(entries, getKey) {
   const table = groupBy(entries, getKey);
-  table.forEach((group, key) => table.set(key, group.slice()));
-  return table;
+  // Most keys have one entry, and an array for each would be much of the geocoder's memory.
+  table.forEach((group, key) => table.set(key, group.length === 1 ? group[0] : group.slice()));
+  return { getKeys: () => table.keys(), getEntries: (key) => [].concat(table.get(key) ?? []) };
 }
 
 /**
@@ -32,12 +39,12 @@ export function createNameIndex(entries) {
   let keysByStart;
   let keysByEnd;
 
-  const createMatches = (matchedEntries = [], spellingCost) =>
+  const createMatches = (matchedEntries, spellingCost) =>
     matchedEntries.map((entry) => ({ entry, spellingCost }));
 
   function findExact(name) {
     entriesByKey ??= createTable(entries, (entry) => createNameKey(entry.name));
-    return createMatches(entriesByKey.get(createNameKey(name)), 0);
+    return createMatches(entriesByKey.getEntries(createNameKey(name)), 0);
   }
 
   function findPhonetic(name) {
@@ -47,23 +54,27 @@ export function createNameIndex(entries) {
     // Two or three consonants are shared by unrelated names, unless the rest is nearly the same.
     const isSimilar = (entry) =>
       phoneticKey.length > MIN_INEXACT_LENGTH ||
-      isOneEditApart(createNameKey(entry.name), createNameKey(name));
+      isOneEditApart(createNameKey(entry.name), createNameKey(name)) ||
+      removeArticle(entry.name) === removeArticle(name);
     return letterCount < MIN_INEXACT_LENGTH
       ? []
-      : createMatches(entriesByPhoneticKey.get(phoneticKey)?.filter(isSimilar), PHONETIC_COST);
+      : createMatches(
+          entriesByPhoneticKey.getEntries(phoneticKey).filter(isSimilar),
+          PHONETIC_COST,
+        );
   }
 
   function findTypos(name) {
     const key = createNameKey(name);
-    keysByStart ??= groupBy(entriesByKey.keys(), (other) => other[0] + other.length);
-    keysByEnd ??= groupBy(entriesByKey.keys(), (other) => other.at(-1) + other.length);
+    keysByStart ??= groupBy(entriesByKey.getKeys(), (other) => other[0] + other.length);
+    keysByEnd ??= groupBy(entriesByKey.getKeys(), (other) => other.at(-1) + other.length);
     // One edit leaves the first or the last letter of a key unchanged.
     const similarKeys = [key.length - 1, key.length, key.length + 1]
       .filter((length) => length >= MIN_TYPO_LENGTH)
       .flatMap((length) => [keysByStart.get(key[0] + length), keysByEnd.get(key.at(-1) + length)])
       .flatMap((keys = []) => keys.filter((other) => isOneEditApart(key, other)));
     return [...new Set(similarKeys)].flatMap((other) =>
-      createMatches(entriesByKey.get(other), TYPO_COST),
+      createMatches(entriesByKey.getEntries(other), TYPO_COST),
     );
   }
 
@@ -75,11 +86,15 @@ export function createNameIndex(entries) {
       entries.filter((entry) => !isLatin(entry.name)),
       (entry) => createConsonantKey(entry.name),
     );
-    return (entriesByConsonantKey.get(createConsonantKey(name)) ?? []).flatMap((entry) => {
-      const alignmentCost = getTransliterationCost(name, entry.name);
-      const spellingCost = MIN_TRANSLITERATION_COST + alignmentCost * TRANSLITERATION_COST_SCALE;
-      return alignmentCost <= MAX_ALIGNMENT_COST ? [{ entry, spellingCost }] : [];
-    });
+    const candidates = entriesByConsonantKey.getEntries(createConsonantKey(name));
+    const isPossible = createConsonantFilter(name);
+    return candidates
+      .filter((entry) => isPossible(entry.name))
+      .flatMap((entry) => {
+        const alignmentCost = getTransliterationCost(name, entry.name);
+        const spellingCost = MIN_TRANSLITERATION_COST + alignmentCost * TRANSLITERATION_COST_SCALE;
+        return Number.isFinite(alignmentCost) ? [{ entry, spellingCost }] : [];
+      });
   }
 
   /** Returns the exact matches or, when there is none, the inexact ones. */

@@ -10,8 +10,11 @@ import {
 } from './vocabulary.js';
 
 const MAX_NAME_WORD_COUNT = 5;
+const INEXACT_EDGE_TOKEN_COUNT = 6;
 const MIN_POSTCODE_DIGIT_COUNT = 5;
 const MAX_HOUSE_NUMBER = 999;
+// "3426 7, תל אביב" is house 7 of street 3426.
+const NUMBERED_STREET = /^\s*\d{3,4} +\d{1,3}\s*,/;
 
 const isSameSegment = (first, second) =>
   first !== undefined && first.segmentIndex === second?.segmentIndex;
@@ -66,7 +69,7 @@ function isSignificantToken(tokens, index) {
 
 /** Returns the tokens of `text` that bear on its location, with `index` and `isSignificant`. */
 export function parseAddress(text) {
-  const allTokens = tokenizeAddress(text);
+  const allTokens = tokenizeAddress(text.replace(NUMBERED_STREET, 'רחוב $&'));
   const tokens = allTokens.filter((token, index) => !isUnitToken(token, index, allTokens));
   return tokens.map((token, index) => ({
     ...token,
@@ -97,6 +100,13 @@ export const isOverlapping = (first, second) =>
   first.start < second.end && second.start < first.end;
 export const hasSeveralWords = (span) => span.end - span.start > 1;
 export const hasNumber = (tokens) => tokens.some((token) => isNumber(token.word));
+
+/**
+ * True when `span` is among the first or last six tokens, where a street or a locality is written.
+ * Inexact look-ups are slow, so limiting them bounds the time that a long text takes.
+ */
+export const canBeMisspelled = (tokens, span) =>
+  span.end <= INEXACT_EDGE_TOKEN_COUNT || span.start >= tokens.length - INEXACT_EDGE_TOKEN_COUNT;
 
 /** Returns the tokens just before and just after `span` within its segment. */
 export function getNeighbors(tokens, { start, end }) {

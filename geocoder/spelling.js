@@ -12,7 +12,12 @@ function simplifyHebrewWord(word) {
 }
 
 function simplifyLatinWord(word) {
-  return createNameKey(word.replace(/^(?:ha|al$|el$)/, '').replace(/sch/g, 'sh'))
+  return createNameKey(
+    word
+      .replace(/^(?:ha|al$|el$)/, '')
+      .replace(/sch/g, 'sh')
+      .replace(/(?<=c)ae/, 'e'),
+  )
     .replace(/(?!^)ei?|h$/g, '')
     .replace(/u/g, 'o');
 }

@@ -28,6 +28,8 @@ const LATIN_SPELLINGS = {
 const HEBREW_OMISSION_COSTS = { א: 0.2, ע: 0.1, ה: 0.2, י: 0.4, ו: 0.7, ח: 0.8 };
 const LATIN_OMISSION_COSTS = { a: 0.05, e: 0.05, i: 0.3, y: 0.3, o: 0.45, u: 0.45, h: 0.5 };
 
+const MAX_COST = 1;
+
 const STABLE_CONSONANTS = { ד: 'd', ל: 'l', מ: 'm', נ: 'n', ר: 'r' };
 
 /**
@@ -46,8 +48,20 @@ function getOmissionCost(costs, text, index) {
 }
 
 /**
+ * Returns a quick test of whether a Hebrew name can be `latinName`: it has no consonant that
+ * `latinName` does not spell. Most names fail it, and need not be aligned.
+ */
+export function createConsonantFilter(latinName) {
+  const latin = latinName.replaceAll(' ', '');
+  const absentLetters = Object.keys(LATIN_SPELLINGS)
+    .filter((letter) => !(letter in HEBREW_OMISSION_COSTS))
+    .filter((letter) => !LATIN_SPELLINGS[letter].some((spelling) => latin.includes(spelling)));
+  return (hebrewName) => !absentLetters.some((letter) => hebrewName.includes(letter));
+}
+
+/**
  * Returns the cost of the cheapest alignment of two normalized names: 0 for a letter-by-letter
- * transliteration, about 1 for a doubtful one, and Infinity when the consonants differ.
+ * transliteration, up to 1 for a doubtful one, and Infinity for anything worse.
  */
 export function getTransliterationCost(latinName, hebrewName) {
   // Hebrew marks a vowel at either end of a name with a letter.
@@ -62,11 +76,13 @@ export function getTransliterationCost(latinName, hebrewName) {
   let costs = [0, ...Array(latin.length).fill(Infinity)];
   for (let hebrewIndex = 0; ; hebrewIndex++) {
     for (let index = 0; index < latin.length; index++) {
-      const cost = costs[index] + getOmissionCost(LATIN_OMISSION_COSTS, latin, index);
-      costs[index + 1] = Math.min(costs[index + 1], cost);
+      if (costs[index] <= MAX_COST) {
+        const cost = costs[index] + getOmissionCost(LATIN_OMISSION_COSTS, latin, index);
+        costs[index + 1] = Math.min(costs[index + 1], cost);
+      }
     }
-    if (hebrewIndex === hebrew.length || Math.min(...costs) === Infinity) {
-      return costs[latin.length];
+    if (hebrewIndex === hebrew.length || costs.every((cost) => cost > MAX_COST)) {
+      return costs[latin.length] <= MAX_COST ? costs[latin.length] : Infinity;
     }
     const omissionCost = getOmissionCost(HEBREW_OMISSION_COSTS, hebrew, hebrewIndex);
     const nextCosts = costs.map((cost) => cost + omissionCost);

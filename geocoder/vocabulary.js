@@ -49,6 +49,10 @@ export const RETAIL_WORDS = createWordSet(`
   סניף שופרסל דיל שלי אקספרס יוניברס יש חסד בשכונה גוד be קרפור סיטי מרקט היפר סופר מיני קינג סטור
   וולט wolt יוחננוף ויקטורי קשת טעמים אלונית am pm yellow ילו פז סונול פארם קופיקס פיק אפ בע"מ`);
 
+/** Common English words that read as a transliteration of a locality: "door" as דור. */
+export const AMBIGUOUS_ENGLISH_WORDS = createWordSet(`
+  cannot caramel channel chosen door gallon lion metal now offer refine shall three`);
+
 const createReplacement = (pattern, replacement) => [
   new RegExp(`(?<=^| )(?:${pattern})(?= |$)`, 'g'),
   replacement,
@@ -65,6 +69,10 @@ const ABBREVIATIONS = [
   createReplacement('ב?שד|שדרת|בשדרות', 'שדרות'),
   createReplacement('סמ|סמטה|סימטת', 'סמטת'),
   createReplacement('קינג(?= גורג)', 'המלכ'),
+  createReplacement(
+    '[בה]?כניסה (?:לעיר|לכפר|לישוב|למושב|לקיבוצ|ה?ראשית)|[בה]כניסה ליישוב',
+    'כניסה ליישוב',
+  ),
   createReplacement('ככר', 'כיכר'),
   createReplacement('קנ', 'קניונ'),
   createReplacement('^ק(?= )', 'קרית'),

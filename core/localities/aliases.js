@@ -23,6 +23,7 @@ const ALIASES = {
   2034: ['חצור', 'Hatzor'],
   2100: ['טירת הכרמל', 'Tirat HaCarmel'],
   2300: ['טבעון', 'Tivon'],
+  2600: ['Elat', 'Eliat'],
   2610: ['ביש"מ', 'רמת בית שמש', 'Ramat Beit Shemesh'],
   2640: ['ראה"ע', 'רה"ע'],
   2650: ['רמה"ש'],
@@ -32,7 +33,7 @@ const ALIASES = {
   3000: ['י-ם', 'Yerushalayim', 'Jlm', 'القدس', 'Иерусалим'],
   3780: ['ביתר', 'Beitar'],
   3797: ['קרית ספר', 'Kiryat Sefer'],
-  4000: ['קריית חיים', 'Kiryat Haim', 'Hefa', 'حيفا', 'Хайфа'],
+  4000: ['קריית חיים', 'Kiryat Haim', 'Hefa', 'חיפא', 'حيفا', 'Хайфа'],
   5000: [
     'תל אביב',
     'ת"א',
@@ -68,6 +69,7 @@ const ALIASES = {
 };
 
 const QUALIFIER = /\s*\(.*\)/;
+const TYPE_QUALIFIER = /^(.*) \((מושב|קיבוץ)\)$/;
 const ABBREVIATED_FIRST_WORD = /^(ק)רי+ת |^(כ)פר |^(גב)עת /;
 
 /**
@@ -80,6 +82,7 @@ export function getLocalityNames({ code, name, nameEn }) {
     nameEn,
     name.replace(QUALIFIER, ''),
     nameEn.replace(QUALIFIER, ''),
+    name.replace(TYPE_QUALIFIER, '$2 $1'),
     name.replace(ABBREVIATED_FIRST_WORD, '$1$2$3 '),
     name.replace('עילית', 'עלית'),
     ...(ALIASES[code] ?? []),

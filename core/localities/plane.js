@@ -24,7 +24,7 @@ export function unprojectPoint([x, y], origin) {
 
 /** Returns the distance between two `[x, y]` points. */
 export function getPointDistance(first, second) {
-  return Math.hypot(first[0] - second[0], first[1] - second[1]);
+  return Math.sqrt((first[0] - second[0]) ** 2 + (first[1] - second[1]) ** 2);
 }
 
 /** Returns the point at `fraction` of the way from `start` to `end`. */

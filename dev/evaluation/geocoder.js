@@ -5,8 +5,8 @@ import { isPhysicalStore } from '../../catalog/build/branches/storeText.js';
 import { parseFeedFile } from '../../catalog/parse/parseFeed.js';
 import { getDistanceMeters } from '../../core/geo.js';
 import { loadGeocoder } from '../../geocoder/index.js';
+import { getPercent, NEAR_DISTANCE_METERS, summarizeErrors } from './geocoderErrors.js';
 
-const NEAR_DISTANCE_METERS = 500;
 const SAME_AREA_DISTANCE_METERS = 3000;
 const SPLIT_REMAINDERS = { all: [0, 1], development: [0], test: [1] };
 
@@ -19,9 +19,6 @@ async function readJsonLines(path) {
 
 const selectSplit = (rows) =>
   rows.filter((row, index) => SPLIT_REMAINDERS[program.opts().split].includes(index % 2));
-
-const getPercent = (items, isCounted) =>
-  Number(((100 * items.filter(isCounted).length) / items.length).toFixed(1));
 
 function printResults(summary, errors) {
   if (program.opts().errors) {
@@ -38,18 +35,9 @@ async function evaluateAddresses(path) {
       return { address: row.address, label: answer.label, errorMeters };
     })
     .sort((first, second) => first.errorMeters - second.errorMeters);
-  const getError = (quantile) => results[Math.floor(results.length * quantile)].errorMeters;
-  const isNear = ({ errorMeters }) => errorMeters <= NEAR_DISTANCE_METERS;
-  const summary = {
-    rowCount: results.length,
-    foundPercent: getPercent(results, ({ label }) => label),
-    medianErrorMeters: getError(0.5),
-    p90ErrorMeters: getError(0.9),
-    within500MetersPercent: getPercent(results, isNear),
-  };
   printResults(
-    summary,
-    results.filter((result) => !isNear(result)),
+    summarizeErrors(results.map((result) => result.errorMeters)),
+    results.filter((result) => result.errorMeters > NEAR_DISTANCE_METERS),
   );
 }
 

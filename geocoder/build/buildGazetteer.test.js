@@ -14,9 +14,17 @@ function createStop(name, address, eastMeters) {
   return { stop_name: name, stop_desc: description, stop_lat: lat, stop_lon: lng };
 }
 
+const createJunction = (teur, eastMeters) => ({
+  teur,
+  X_Lamas: CENTER_X + eastMeters,
+  Y_Lamas: CENTER_Y,
+});
+
 /** Returns sources for one city whose only street has a junction at each of `junctionOffsets`. */
 function createSources({
   junctionOffsets = [0, 200, 400],
+  street = { nameHe: 'הרצל', aliases: [] },
+  namedJunctions = [],
   stops = [],
   shops = [],
   translations = [],
@@ -32,8 +40,11 @@ function createSources({
       },
     ],
     registryCities: [],
-    registryStreets: { 5000: [{ code: 101, nameHe: 'הרצל', aliases: [] }] },
-    junctions: junctionOffsets.map((x, kod) => ({ kod, X_Lamas: CENTER_X + x, Y_Lamas: CENTER_Y })),
+    registryStreets: { 5000: [{ code: 101, ...street }] },
+    junctions: [
+      ...junctionOffsets.map((x, kod) => ({ kod, ...createJunction('', x) })),
+      ...namedJunctions,
+    ],
     junctionArms: junctionOffsets.map((x, kod) => ({
       SemelTsomet: kod,
       SemelYishuv: '5000',
@@ -82,6 +93,31 @@ test('merges a longer name into the street that passes by the stop', () => {
 test('adds a mall from the name of a stop', () => {
   const features = buildFeatures({ stops: [createStop('קניון הדקל/הרצל', 'הרצל', 100)] });
   expect(features[1]).toMatchObject({ name: 'קניון הדקל', isSite: true });
+});
+
+test('treats a mall that has a street code as a site', () => {
+  const [mall] = buildFeatures({ street: { nameHe: 'קניון הדקל', aliases: [] } });
+  expect(mall.isSite).toBe(true);
+});
+
+test('locates a mall that the register lists as a synonym of its street', () => {
+  const features = buildFeatures({
+    street: { nameHe: 'הרצל', aliases: ['קניון הדקל'] },
+    stops: [createStop('קניון הדקל', 'הרצל', 100)],
+  });
+  expect(features[1]).toMatchObject({ name: 'קניון הדקל', isSite: true });
+});
+
+test('adds a named junction as a site', () => {
+  const features = buildFeatures({ namedJunctions: [createJunction('צומת הדקל', 900)] });
+  expect(features[1]).toMatchObject({ name: 'צומת הדקל', isSite: true });
+});
+
+test('adds an entrance only when it adjoins the streets', () => {
+  const buildWithEntrance = (eastMeters) =>
+    buildFeatures({ namedJunctions: [createJunction('כניסה לתל אביב', eastMeters)] });
+  expect(buildWithEntrance(500)[1].name).toBe('כניסה ליישוב');
+  expect(buildWithEntrance(2000)).toHaveLength(1);
 });
 
 test('takes an English name from a translated stop name', () => {

@@ -11,9 +11,14 @@ import {
 } from '../vocabulary.js';
 
 const MIN_PARTIAL_NAME_LENGTH = 3;
+const SITE_NAME =
+  /^(?:קניונ|מתחמ|מרכז|בית חולימ|אזור תעשיה|אוניברסיטת|מכללת|מלונ|תחנה מרכזית|תחנת רכבת|מסופ|צומת|מחלפ)(?: |$)/;
 
 /** Returns `text` in the form in which the names of streets and sites are indexed. */
 export const normalizeFeatureName = (text) => expandAbbreviations(normalizeName(text));
+
+/** True for the name of a mall, a hospital or the like, which a source may list as a street. */
+export const hasSiteName = (text) => SITE_NAME.test(normalizeFeatureName(text));
 
 const removeWords = (name, shouldRemove) =>
   name
@@ -31,7 +36,9 @@ function getPartialNames(name, isSite, locality) {
       (text, localityName) => ` ${text} `.replace(` ${localityName} `, ' ').trim(),
       name,
     );
-    return [localName, removeWords(localName, (word) => GENERIC_WORDS.has(word))];
+    // An interchange keeps the name of the junction that it replaced.
+    const junctionName = name.replace(/^מחלפ /, 'צומת ');
+    return [localName, removeWords(localName, (word) => GENERIC_WORDS.has(word)), junctionName];
   }
   const words = removeTitles(removeTypeWords(name)).split(' ');
   return [words[0], words.at(-1), words.slice(0, 2).join(' '), words.slice(-2).join(' ')];

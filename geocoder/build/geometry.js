@@ -3,6 +3,7 @@ import { getPointDistance, projectPosition } from '../../core/localities/plane.j
 import { groupBy } from '../../core/pack/collections.js';
 import { findCentralPoint } from '../estimatePoint.js';
 import { isHouseNumber } from '../parseAddress.js';
+import { traceStreetLine } from './streetLine.js';
 import { TEL_AVIV_CODE } from './streets.js';
 
 const MAX_CENTER_DISTANCE_METERS = 15_000;
@@ -70,8 +71,9 @@ function removeMisplacedHouses(houses) {
 }
 
 /**
- * Returns a feature's `points` as `[x, y]` and its `houses` as `[x, y, number]` in ascending order
- * of number, in whole metres from the centre of `locality`, without outliers.
+ * Returns a feature's `points` as `[x, y]`, or `[x, y, offset]` along a street, and its `houses` as
+ * `[x, y, number]` in ascending order of number. Coordinates are whole metres from the centre of
+ * `locality`, and outliers are removed.
  */
 export function compactGeometry(feature, locality) {
   const projectRounded = (position) => projectPosition(position, locality).map(Math.round);
@@ -89,5 +91,8 @@ export function compactGeometry(feature, locality) {
     .sort((first, second) => first[2] - second[2]);
   // A bus stop can carry a wrong number; the municipality's addresses are surveyed.
   const isSurveyed = locality.code === TEL_AVIV_CODE;
-  return { points, houses: isSurveyed ? houses : removeMisplacedHouses(houses) };
+  return {
+    points: feature.isSite ? points : traceStreetLine(points),
+    houses: isSurveyed ? houses : removeMisplacedHouses(houses),
+  };
 }

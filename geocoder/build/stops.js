@@ -1,13 +1,9 @@
-import { getBounds, isPointInPolygon } from 'geolib';
-import { findMinimum } from '../../core/localities/findMinimum.js';
-import { projectPosition } from '../../core/localities/plane.js';
-import { createNameKey, normalizeName } from '../../core/localities/tokenizeAddress.js';
+import { createNameKey } from '../../core/localities/tokenizeAddress.js';
 import { cleanText } from '../../core/text.js';
 import { createLocalityEntries } from '../nameEntries.js';
-import { groupBy } from '../../core/pack/collections.js';
 import { createNameIndex } from '../nameIndex.js';
 import { GENERIC_WORDS, isNumber, isTypeWord } from '../vocabulary.js';
-import { createFeature, normalizeFeatureName } from './feature.js';
+import { createFeature, hasSiteName, normalizeFeatureName } from './feature.js';
 import { createRegistryMatcher } from './matchRegistry.js';
 
 const STOP_DESCRIPTION =
@@ -17,40 +13,9 @@ const DIRECTION_SUFFIX = / (?:[אבגד]'?|ל(?:צפון|דרום|מזרח|מע�
 const IGNORED_SITE =
   /^(?:בית ספר|בית כנסת|גנ ילדימ|מסעפ|כביש|כניסה|יציאה|מחנה|בית עלמינ|רציפ|תחנת מוניות|תחנה תפעולית)/;
 const COMMERCIAL_SITE = /^(?:אזור תעשיה|מרכז מסחרי|קניונ)/;
-const MAX_RURAL_STOP_DISTANCE_METERS = 3000;
-const MAX_URBAN_STOP_DISTANCE_METERS = 15_000;
 
-const getDistanceToCenter = (position, locality) =>
-  Math.hypot(...projectPosition(position, locality));
-
-/** Returns a function that finds the locality of a stop, whose city may be a regional council. */
-function createLocalityFinder(localities, outlines) {
-  const nameIndex = createNameIndex(createLocalityEntries(localities));
-  const polygons = outlines.flatMap(({ properties, geometry }) => {
-    const locality = localities.find(({ code }) => code === properties.code);
-    const parts = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-    return locality ? parts.map(([ring]) => ({ locality, ring, bounds: getBounds(ring) })) : [];
-  });
-  const containsPosition = ({ ring, bounds }, { lat, lng }) =>
-    lat >= bounds.minLat && lat <= bounds.maxLat && isPointInPolygon({ lat, lng }, ring);
-
-  return (city, position) => {
-    const findNearest = (candidates, maxDistance) => {
-      const nearest = findMinimum(candidates, (item) => getDistanceToCenter(position, item));
-      return nearest && getDistanceToCenter(position, nearest) <= maxDistance ? nearest : null;
-    };
-    const namedLocalities = nameIndex
-      .findExact(normalizeName(city))
-      .map(({ entry }) => entry.locality);
-    return (
-      findNearest(namedLocalities, MAX_URBAN_STOP_DISTANCE_METERS) ??
-      polygons.find((polygon) => containsPosition(polygon, position))?.locality ??
-      findNearest(localities, MAX_RURAL_STOP_DISTANCE_METERS)
-    );
-  };
-}
-
-function parseStop(row, findLocality) {
+/** Returns `{ nameParts, street, number, position, locality }` for a row of the GTFS stops. */
+export function parseStop(row, findLocality) {
   const { street = '', number, city = '' } = STOP_DESCRIPTION.exec(row.stop_desc)?.groups ?? {};
   const position = { lat: Number(row.stop_lat), lng: Number(row.stop_lon) };
   return {
@@ -62,7 +27,7 @@ function parseStop(row, findLocality) {
     street: street.replaceAll("''", '"'),
     number: Number(number),
     position,
-    locality: findLocality(city, position),
+    locality: findLocality(position, city),
   };
 }
 
@@ -74,19 +39,42 @@ function isUsefulSiteName(name) {
   );
 }
 
-function addLocalityStops(locality, stops) {
+/** The register lists malls, hospitals and neighbourhoods as synonyms of the street they are on. */
+function isSiteOnStreet(text, feature) {
+  const words = normalizeFeatureName(text).split(' ');
+  const isOfficialWord = (word) => createNameKey(feature.names[0]).includes(createNameKey(word));
+  return (
+    !feature.isSite &&
+    words.some((word) => GENERIC_WORDS.has(word) && !isOfficialWord(word)) &&
+    !words.some(isTypeWord)
+  );
+}
+
+/**
+ * Adds what its bus stops tell about a locality: house numbers from their descriptions, and cross
+ * streets, malls, industrial zones and other sites from their names.
+ */
+export function addStops(locality, stops) {
   const findRegistryFeature = createRegistryMatcher(locality.features);
   const localityIndex = createNameIndex(createLocalityEntries([locality]));
   const addedFeatures = new Map();
 
+  function findFeature(text, position, isStopName) {
+    const feature = findRegistryFeature(text, position);
+    return isStopName && feature && isSiteOnStreet(text, feature) ? undefined : feature;
+  }
+
   function findOrAddFeature(text, position, isSite) {
     const name = normalizeFeatureName(text);
     const key = createNameKey(name);
-    const feature = findRegistryFeature(text, position) ?? addedFeatures.get(key);
+    const feature = findFeature(text, position, isSite) ?? addedFeatures.get(key);
     if (feature || !isUsefulSiteName(name) || localityIndex.findClosest(name).length > 0) {
       return feature;
     }
-    addedFeatures.set(key, createFeature({ name: text, isSite }, locality));
+    addedFeatures.set(
+      key,
+      createFeature({ name: text, isSite: isSite || hasSiteName(text) }, locality),
+    );
     return addedFeatures.get(key);
   }
 
@@ -99,24 +87,10 @@ function addLocalityStops(locality, stops) {
   for (const { nameParts, position } of stops) {
     for (const part of nameParts) {
       const feature =
-        findRegistryFeature(part, position) ??
+        findFeature(part, position, true) ??
         findOrAddFeature(part.replace(DIRECTION_SUFFIX, ''), position, true);
       feature?.positions.push(position);
     }
   }
   locality.features.push(...addedFeatures.values());
-}
-
-/**
- * Adds what bus stops tell about each locality: house numbers from their descriptions, and cross
- * streets, malls, industrial zones and other sites from their names.
- */
-export function addStops(localities, { stops, outlines }) {
-  const findLocality = createLocalityFinder(localities, outlines);
-  const parsedStops = stops.map((row) => parseStop(row, findLocality));
-  for (const [locality, localityStops] of groupBy(parsedStops, (stop) => stop.locality)) {
-    if (locality) {
-      addLocalityStops(locality, localityStops);
-    }
-  }
 }

@@ -1,8 +1,7 @@
-import { convertToTitleCase, simplifyRomanization } from './displayNames.js';
-import { createFeature } from './feature.js';
-
-import { convertItm } from './sources.js';
 import { groupBy } from '../../core/pack/collections.js';
+import { convertToTitleCase, simplifyRomanization } from './displayNames.js';
+import { createFeature, hasSiteName } from './feature.js';
+import { convertItm } from './sources.js';
 
 const FIRST_SITE_CODE = 6000;
 // The register's code for an address that has only a locality.
@@ -28,7 +27,7 @@ export function createRegistryFeatures(registryStreets, locality) {
           code,
           name: formatStreetName(nameHe),
           synonyms: [...aliases],
-          isSite: code >= FIRST_SITE_CODE,
+          isSite: code >= FIRST_SITE_CODE || hasSiteName(nameHe),
         },
         locality,
       ),

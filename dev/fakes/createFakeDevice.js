@@ -12,6 +12,7 @@ const DEFAULT_STATE = {
   isOnline: true,
   isForeground: true,
   isMapAvailable: true,
+  shouldMapThrow: false,
   shouldDirectionsFail: false,
   clockOffsetMs: 0,
 
@@ -27,6 +28,10 @@ const DEFAULT_STATE = {
 };
 
 const AGREEING_FRAME_COUNT = 4;
+
+function ThrowingMapView() {
+  throw new Error('Simulated render error.');
+}
 
 function createFakePermissions(store) {
   return {
@@ -111,7 +116,7 @@ export function createFakeDevice({ now, ...initialState } = {}, { CameraBackdrop
       get isAvailable() {
         return store.getState().isMapAvailable;
       },
-      MapView: FakeMapView,
+      MapView: store.getState().shouldMapThrow ? ThrowingMapView : FakeMapView,
     },
     location: createFakeLocation(store),
     permissions: createFakePermissions(store),

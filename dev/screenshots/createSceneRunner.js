@@ -79,7 +79,10 @@ export function createSceneRunner({ phoneOptions, clockOffsetMs, colorSchemes, o
       await (scene.isFirstLaunch ? selectLanguage(app) : app.waitFor(app.t('tabs.scan')));
       await scene.run({ ...app, capture });
       await capture(scene.name);
-      return { imagePaths, errors: [...phone.errors] };
+      return {
+        imagePaths,
+        errors: phone.errors.filter((text) => !scene.expectedError?.test(text)),
+      };
     } catch (error) {
       if (phone) {
         imagePaths.push(await captureFailure(phone.app, scene.name));

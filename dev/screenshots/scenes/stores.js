@@ -16,6 +16,12 @@ export const scenes = [
       await app.type(app.t('stores.search'), 'זזזזז');
     },
   },
+  {
+    name: 'recovery',
+    device: { shouldMapThrow: true },
+    expectedError: /Simulated render error/,
+    run: (app) => openTab(app, 'stores'),
+  },
   { name: 'stores-map-offline', ...STALE_AND_OFFLINE, run: (app) => openTab(app, 'stores') },
   {
     name: 'branch-promotions',

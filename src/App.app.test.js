@@ -6,6 +6,7 @@ import {
   advanceTime,
   COLA,
   getControl,
+  getTab,
   getText,
   HOUR_MS,
   MILK,
@@ -148,7 +149,7 @@ test('the Android back button closes a sheet before it leaves the tab', async ()
   expect(getText('Your list is empty')).toBeOnTheScreen();
 
   await pressBackButton();
-  expect(getControl('Scan', 'tab')).toBeSelected();
+  expect(getTab('Scan')).toBeSelected();
 });
 
 describe('the recovery screen', () => {
@@ -183,7 +184,7 @@ describe('the recovery screen', () => {
 
     await pressButton('ניסיון נוסף');
 
-    expect(getControl('Scan', 'tab')).toBeOnTheScreen();
+    expect(getTab('Scan')).toBeOnTheScreen();
   });
 
   test('starts over after a confirmation when the lists’ file is corrupt', async () => {

@@ -6,7 +6,7 @@ import { createStyles, spacing } from '../theme/index.js';
 import { EmptyState } from './EmptyState.js';
 
 /** A centred dialog, shown while it is mounted. `children` are its fields and buttons. */
-export function Dialog({ icon, title, message, onClose, children }) {
+export function Dialog({ icon, title, message, onShow, onClose, children }) {
   const styles = useStyles();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
@@ -17,6 +17,7 @@ export function Dialog({ icon, title, message, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { direction }]}>

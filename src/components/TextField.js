@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useDirection } from '../hooks/useDirection.js';
 import {
@@ -37,6 +37,14 @@ export function TextField({
   const direction = useDirection();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
+
+  // Android's Back button hides the keyboard but leaves the field focused.
+  useEffect(() => {
+    const subscription = isFocused
+      ? Keyboard.addListener('keyboardDidHide', Keyboard.dismiss)
+      : null;
+    return () => subscription?.remove();
+  }, [isFocused]);
 
   return (
     <View style={styles.container}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { AppText } from '../components/AppText.js';
 import { Icon } from '../components/Icon.js';
@@ -13,6 +13,9 @@ const TABS = {
   Stores: { icon: 'storefront', labelKey: 'tabs.stores' },
   Settings: { icon: 'settings', labelKey: 'tabs.settings' },
 };
+
+// iOS has no trait for tabs, and VoiceOver would read them as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const SPRING = { duration: 300, dampingRatio: 0.75 };
 
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View testID="tab-bar" role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Indicator index={state.index} tabCount={state.routes.length} />
       {state.routes.map((route, index) => {
         const { icon, labelKey } = TABS[route.name];
@@ -44,7 +47,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}

@@ -39,6 +39,8 @@ export const sqlite = {
     const connection = openConnection(options);
     // Off by default in op-sqlite's build of SQLite.
     connection.executeSync('PRAGMA foreign_keys = ON');
+    // Android 12 and older give SQLite no directory for temporary files.
+    connection.executeSync('PRAGMA temp_store = MEMORY');
     return wrapConnection(connection);
   },
 

@@ -1,6 +1,6 @@
 import { fireEvent, within } from '@testing-library/react-native';
 import { formatBarcode } from '../../../core/barcode.js';
-import { getControl, getField, getListItem } from './queries.js';
+import { getControl, getField, getListItem, getTab } from './queries.js';
 import { runAndSettle, settleApp } from './settleApp.js';
 
 export async function pressElement(element) {
@@ -9,7 +9,7 @@ export async function pressElement(element) {
 }
 
 export const pressButton = (name) => pressElement(getControl(name));
-export const pressTab = (name) => pressElement(getControl(name, 'tab'));
+export const pressTab = (name) => pressElement(getTab(name));
 export const pressRadio = (name) => pressElement(getControl(name, 'radio'));
 export const pressCheckbox = (name) => pressElement(getControl(name, 'checkbox'));
 

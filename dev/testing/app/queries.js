@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
 const BIDI_MARK = '[\\u200e\\u200f\\u2066-\\u2069]';
 
@@ -20,6 +20,9 @@ export const getControl = (name, role = 'button') =>
 
 export const queryControl = (name, role = 'button') =>
   screen.queryByRole(role, { name: matchText(name) });
+
+/** Jest renders for iOS, where a tab's role is `button`. */
+export const getTab = (name) => within(screen.getByTestId('tab-bar')).getByRole('button', { name });
 
 const joinText = (node) => (typeof node === 'string' ? node : node.children.map(joinText).join(''));
 

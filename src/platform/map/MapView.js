@@ -27,7 +27,6 @@ export function MapView({
     INITIAL_REGION_SCALE,
   );
   const colorScheme = isDark ? 'dark' : 'light';
-  const reportRegion = (region) => onRegionChange(convertRegionToBounds(region));
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) =>
@@ -47,8 +46,7 @@ export function MapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onMapReady={() => reportRegion(initialRegion)}
-      onRegionChangeComplete={reportRegion}
+      onRegionChangeComplete={(region) => onRegionChange(convertRegionToBounds(region))}
     >
       <Circle
         center={{ latitude: center.lat, longitude: center.lng }}

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '../../components/TextField.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 
+const MAX_ROW_COUNT = 4;
+
 export function AddField({ addField }) {
   const { t } = useTranslation();
   useBackButton(addField.clear, useIsFocused() && addField.text !== '');
@@ -11,8 +13,8 @@ export function AddField({ addField }) {
   return (
     <TextField
       multiline
-      rows={1}
-      submitBehavior="submit"
+      rows={Math.min(MAX_ROW_COUNT, addField.text.split('\n').length)}
+      submitBehavior={addField.text === '' ? 'blurAndSubmit' : 'submit'}
       returnKeyType="done"
       icon="add"
       label={t('list.addField')}
@@ -24,4 +26,4 @@ export function AddField({ addField }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: 120, paddingTop: 14, paddingBottom: 14 } });
+const styles = StyleSheet.create({ input: { paddingTop: 14, paddingBottom: 14 } });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
@@ -14,9 +15,12 @@ export function NameDialog({ title, label, initialName, maxLength, onSubmit, onC
       onClose();
     },
   });
+  const inputRef = useRef(null);
+  // autoFocus runs before a dialog's window can take the keyboard.
+  const focusInput = () => inputRef.current?.focus();
   return (
-    <Dialog icon="create-outline" title={title} onClose={onClose}>
-      <TextField {...fieldProps} autoFocus selectTextOnFocus label={label} />
+    <Dialog icon="create-outline" title={title} onShow={focusInput} onClose={onClose}>
+      <TextField {...fieldProps} ref={inputRef} selectTextOnFocus label={label} />
       <Button label={t('list.saveName')} onPress={submit} />
       <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
     </Dialog>

@@ -2,6 +2,7 @@ import { getDistanceMeters } from '../core/geo.js';
 import { normalizeName } from '../core/localities/tokenizeAddress.js';
 import { findMinimum } from '../core/localities/findMinimum.js';
 import { matchBranchText, parseBranchText } from './branchText.js';
+import { findCorrectedLocality } from './geocodeBranchByName.js';
 import { inferBranchLocality } from './inferBranchLocality.js';
 import { isLocated, locateMatches } from './locateMatches.js';
 
@@ -39,7 +40,10 @@ function locateInLocality(gazetteer, { addressTokens, nameTokens }, locality) {
 export function geocodeBranch(gazetteer, { city, address, name }) {
   const texts = { addressTokens: parseBranchText(address), nameTokens: parseBranchText(name) };
   const declaredLocality = findDeclaredLocality(gazetteer, city);
-  const position = declaredLocality && locateInLocality(gazetteer, texts, declaredLocality);
+  const locality =
+    declaredLocality &&
+    (findCorrectedLocality(gazetteer, texts, declaredLocality) ?? declaredLocality);
+  const position = locality && locateInLocality(gazetteer, texts, locality);
   if (position && position.precision !== 'locality') {
     return position;
   }

@@ -33,6 +33,35 @@ describe('with a city', () => {
   });
 });
 
+describe('with a name that contradicts the city', () => {
+  test.each([
+    [
+      'a city and the street',
+      { city: 'תל אביב', name: 'כפר סבא- ויצמן', address: 'ויצמן 113' },
+      'כפר סבא',
+    ],
+    [
+      'a city that has the street',
+      { city: '4000', name: 'אור עקיבא', address: 'הכרמל 1' },
+      'אור עקיבא',
+    ],
+    ['a city, with no address', { city: 'רמת גן', name: 'אקספרס הוד השרון' }, 'הוד השרון'],
+  ])('follows a name that is %s', (description, fields, city) => {
+    expect(geocodeBranch(fields).city).toBe(city);
+  });
+
+  test.each([
+    ['a street of the city', { city: 'רמת גן', name: 'ירושלים', address: 'הרצל 40' }],
+    ['the street of the address', { city: 'חולון', name: 'ירושלים', address: 'שדרות ירושלים 20' }],
+    ['a road to another city', { city: 'קריית אתא', name: 'דרך חיפה', address: 'העצמאות 10' }],
+    ['a corner', { city: 'בת ים', name: 'ירושלים - בלפור', address: 'בלפור 50' }],
+    ['both cities', { city: 'נשר', name: 'חיפה - נשר', address: 'דרך בר יהודה 147' }],
+    ['a city that lacks the street', { city: 'חיפה', name: 'כפר סבא', address: 'מוריה 100' }],
+  ])('keeps the city when the name is %s', (description, fields) => {
+    expect(geocodeBranch(fields).city).toBe(fields.city);
+  });
+});
+
 describe('without a city', () => {
   test.each([
     ['the name', { address: 'הרצל 40', name: 'דיל רחובות' }, 'רחובות'],

@@ -1,5 +1,6 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { groupBy } from '../../core/pack/collections.js';
 import { loadGeocoder } from '../../geocoder/index.js';
 import { CHAINS } from '../chains.js';
 import { DAY_MS, formatIsoTime } from '../parse/israelTime.js';
@@ -12,7 +13,6 @@ import {
   OFFERS_DIRECTORY_PREFIX,
   STAGING_DIRECTORY_PREFIX,
 } from './builtCatalog.js';
-import { groupBy } from './collections.js';
 import { createTaskPool } from './createTaskPool.js';
 import { findFailedChainIds } from './failedChains.js';
 import { listFeedSeries, readFailedDownloads } from './files/listFeedFiles.js';

@@ -1,17 +1,3 @@
-/** Returns a Map from each key to the values that have it, in their original order. */
-export function groupBy(values, getKey) {
-  const groups = new Map();
-  for (const value of values) {
-    const key = getKey(value);
-    if (groups.has(key)) {
-      groups.get(key).push(value);
-    } else {
-      groups.set(key, [value]);
-    }
-  }
-  return groups;
-}
-
 /** Returns the first value with the highest score, or undefined when there is none. */
 export function findMaxBy(values, getScore) {
   let bestValue;

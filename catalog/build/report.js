@@ -1,6 +1,7 @@
 import { isProduceBarcode } from '../../core/barcode.js';
+import { groupBy } from '../../core/pack/collections.js';
 import { formatIsraelDate } from '../parse/israelTime.js';
-import { groupBy, incrementCount } from './collections.js';
+import { incrementCount } from './collections.js';
 import { PRODUCE_IDS } from './products/produce.js';
 
 const OMISSION_LABELS = {

@@ -1,7 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { findMaxBy, groupBy } from '../../catalog/build/collections.js';
+import { groupBy } from '../../core/pack/collections.js';
+import { findMaxBy } from '../../catalog/build/collections.js';
 import { CHAINS } from '../../catalog/chains.js';
 import {
   formatLocalTime,

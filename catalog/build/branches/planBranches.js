@@ -1,5 +1,6 @@
+import { groupBy } from '../../../core/pack/collections.js';
 import { formatIsoTime } from '../../parse/israelTime.js';
-import { findMaxBy, groupBy, incrementCount } from '../collections.js';
+import { findMaxBy, incrementCount } from '../collections.js';
 import { selectBranchFiles } from '../files/selectBranchFiles.js';
 
 function planBranch(files, storeDirectory, oldestTime) {

@@ -1,6 +1,6 @@
 import { findNearestLocality } from '../../../core/localities/index.js';
+import { groupBy } from '../../../core/pack/collections.js';
 import { CHAINS } from '../../chains.js';
-import { groupBy } from '../collections.js';
 import { cleanAddress, cleanBranchName, isPhysicalStore } from './storeText.js';
 
 /** Returns the chain that a store belongs to: the feed's own, or one published inside it. */

@@ -1,8 +1,8 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, join, sep } from 'node:path';
+import { groupBy } from '../../../core/pack/collections.js';
 import { parseFeedFileName } from '../../feedFileName.js';
 import { parseIsraelTime } from '../../parse/israelTime.js';
-import { groupBy } from '../collections.js';
 
 const DOWNLOAD_REPORT_FILE_NAME = 'download-report.json';
 const NON_FEED_PATTERN = /\.(json|md|txt|tsv|csv|log|part|partial|tmp)$/i;

@@ -1,4 +1,5 @@
-import { computeMedianPrice, groupBy } from '../collections.js';
+import { groupBy } from '../../../core/pack/collections.js';
+import { computeMedianPrice } from '../collections.js';
 
 /** Outside these amounts in agorot, a price is a placeholder. */
 const MIN_PRICE = 10;

@@ -1,5 +1,6 @@
+import { groupBy } from '../../../core/pack/collections.js';
 import { normalizeUnitSize, parseUnit } from '../../parse/units.js';
-import { findMaxBy, groupBy } from '../collections.js';
+import { findMaxBy } from '../collections.js';
 import { isMultipackName } from './nameMatching.js';
 
 const AMOUNT = '\\d+(?:\\.\\d+)?';

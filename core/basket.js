@@ -1,5 +1,5 @@
 import { negateAgorot, scaleAgorot, sumAgorot } from './money.js';
-import { priceOffers } from './promotion.js';
+import { getEffectivePrice, priceOffers, priceOffer } from './promotion.js';
 
 /**
  * @typedef {object} BasketLine A listed product priced at every branch.
@@ -7,7 +7,7 @@ import { priceOffers } from './promotion.js';
  * @property {number} quantity
  * @property {Array<?number>} totals Agorot by branch index; null where the product is missing.
  * @property {number} stockCount The number of branches that stock it.
- * @property {?{branch: object, unitPrice: number}} cheapest The nearest of the cheapest branches.
+ * @property {?object} cheapestBranch The nearest of the cheapest branches.
  *
  * @typedef {object} Basket
  * @property {BasketLine[]} lines
@@ -32,15 +32,23 @@ function priceLine({ barcode, quantity, offers }, branches, branchIndexes, now) 
   });
   const distinctPricings = [...new Set(pricings)];
   const lowestTotal = Math.min(...distinctPricings.map((pricing) => pricing.total));
-  const cheapest =
-    pricings.length === 0
-      ? null
-      : {
-          branch: branches[totals.indexOf(lowestTotal)],
-          unitPrice: scaleAgorot(lowestTotal, 1, quantity),
-        };
+  const cheapestBranch = branches[totals.indexOf(lowestTotal)] ?? null;
   const validity = { offers, pricedAt: now, validUntil: findNextExpiry(distinctPricings) };
-  return { barcode, quantity, totals, stockCount: pricings.length, cheapest, ...validity };
+  return { barcode, quantity, totals, stockCount: pricings.length, cheapestBranch, ...validity };
+}
+
+/**
+ * Returns `{ total, unitPrice }` for `line` at a branch, or null when the branch lacks it.
+ * `unitPrice` is null when a bundle or a cap makes the units cost different amounts.
+ */
+export function getLinePrice({ offers, quantity, pricedAt }, branchId) {
+  const offer = offers.find((candidate) => candidate.branchId === branchId);
+  if (offer === undefined) {
+    return null;
+  }
+  const { total } = priceOffer(offer, quantity, pricedAt);
+  const unitPrice = getEffectivePrice(offer, pricedAt);
+  return { total, unitPrice: scaleAgorot(unitPrice, quantity) === total ? unitPrice : null };
 }
 
 function isStillValid(line, { quantity, offers }, now) {

@@ -1,4 +1,6 @@
 import { classifyItem } from './classifier/classifyItem.js';
+import { clampQuantity } from './limits.js';
+import { mentionsKilograms, parseKilograms } from './quantityText.js';
 import { normalizeText } from './text.js';
 
 export function getListItemName(listItem) {
@@ -23,4 +25,17 @@ export function resolveCategory(listItem, categoryOverride) {
 
 export function getProductCategory(product) {
   return product.defaultCategory ?? classifyItem(product.name).category;
+}
+
+/**
+ * Returns the quantity of a custom item as `product`. For a weighted product "עגבניות 2 קילו" is
+ * 2 kg, but a count such as "6 בננות" is no weight and becomes 1 kg.
+ */
+export function getMatchedQuantity({ customName, quantity }, product) {
+  if (!product.isWeighted) {
+    return quantity;
+  }
+  return mentionsKilograms(customName)
+    ? clampQuantity(quantity * (parseKilograms(customName) ?? 1))
+    : 1;
 }

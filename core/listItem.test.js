@@ -1,4 +1,4 @@
-import { resolveCategory } from './listItem.js';
+import { resolveCategory, getMatchedQuantity } from './listItem.js';
 
 test.each([
   ['the stored category', 'frozen', 'snacks', 'drinks', 'frozen'],
@@ -9,4 +9,12 @@ test.each([
   expect(resolveCategory({ productName: 'לחם', category, defaultCategory }, override)).toBe(
     expected,
   );
+});
+
+test.each([
+  ['עגבניות 2 קילו', 1, 2],
+  ['קילו עגבניות', 3, 3],
+  ['בננות', 6, 1],
+])('%s with quantity %i is %i kg of a weighted product', (customName, quantity, expected) => {
+  expect(getMatchedQuantity({ customName, quantity }, { isWeighted: true })).toBe(expected);
 });

@@ -20,7 +20,7 @@ const EMPHASIS = /^([*_])(\S.*)\1(:?)$/;
 const STRIKETHROUGH = /^~(.+)~$/;
 
 const TITLE =
-  /^(?:רשימת קניות|רשימה|קניות|לקנות|(?:shopping|grocery) list|groceries)(?: לסופר| לשבת)?[^a-zא-ת\d]*$/i;
+  /^(?:רשימת קניות|רשימה|קניות|לקנות|(?:shopping|grocery) list|groceries)(?: לסופר| לשבת| לשבוע| לחג| להיום| למחר| שבועית| שבועיות)?[^a-zא-ת\d]*$/i;
 /** The "ירקות: " of "ירקות: עגבניות, בצל". */
 const INLINE_HEADING = /^[^:,]{1,30}: (?!\d+(?:,|$))/;
 /** A comma or semicolon, unless it is inside a number such as "1,5" or inside parentheses. */

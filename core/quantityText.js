@@ -27,6 +27,8 @@ const EGG_CARTON_SIZES = [6, 12, 18, 30];
 
 const KILOGRAMS = /(?:^|[ (])(\d+) ?(?:קילו|ק["״”]?ג|kg|kilos?)(?:[ )]|$)/i;
 
+const KILOGRAM_WORD = /(?:^|[\d (])(?:קילו|ק["״”]?ג|kg|kilos?)(?:[ )]|$)/i;
+
 function matchQuantity(text, patterns) {
   const groups = patterns.map((pattern) => pattern.exec(text)).find(Boolean)?.groups;
   const quantity = Number(groups?.quantity);
@@ -58,6 +60,13 @@ export function parseKilograms(name) {
   return match && Number(match[1]);
 }
 
+export function mentionsKilograms(name) {
+  return KILOGRAM_WORD.test(name);
+}
+
 export function removeKilograms(name) {
-  return name.replace(KILOGRAMS, ' ').trim();
+  return name
+    .replace(KILOGRAMS, ' ')
+    .replace(/^קילו /, '')
+    .trim();
 }

@@ -26,10 +26,14 @@ export function parseUnitSize(unitSize) {
 
 /**
  * Returns `{ price, basis }` per 100 g, 100 ml, metre or unit for `quantity` packages that cost
- * `total` agorot. Null when the package size is unknown or is a single unit.
+ * `total` agorot, and per kilogram for a weighted product. Null when the package size is unknown or
+ * is a single unit.
  */
 export function computeUnitPrice(product, total, quantity = 1) {
-  const size = product.isWeighted ? { amount: 1, unit: 'kg' } : parseUnitSize(product.unitSize);
+  if (product.isWeighted) {
+    return { price: scaleAgorot(total, 1, quantity), basis: 'kg' };
+  }
+  const size = parseUnitSize(product.unitSize);
   if (size === null || (size.unit === 'unit' && size.amount === 1)) {
     return null;
   }

@@ -11,7 +11,7 @@ test.each([
 
 test('a weighted product is sold by the kilogram, whatever its unitSize', () => {
   const product = { isWeighted: true, unitSize: '100 g' };
-  expect(computeUnitPrice(product, 1000, 2)).toEqual({ price: 50, basis: '100g' });
+  expect(computeUnitPrice(product, 1000, 2)).toEqual({ price: 500, basis: 'kg' });
 });
 
 test.each([null, '1 unit', '0 g', 'מארז'])('unitSize %j has no unit price', (unitSize) => {

@@ -15,7 +15,7 @@ const UNIT_NAMES = {
   unit: 'יחידה',
   m: 'מטרים',
 };
-const BASIS_NAMES = { '100g': '100 גרם', '100ml': '100 מ"ל', unit: 'יחידה', m: 'מטר' };
+const BASIS_NAMES = { '100g': '100 גרם', '100ml': '100 מ"ל', unit: 'יחידה', m: 'מטר', kg: 'ק"ג' };
 const UNKNOWN = 'לא ידוע';
 const OPEN_END_TIME = '2050-12-31T23:59:00';
 const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };

@@ -14,5 +14,5 @@ export function PriceDateTag({ branch }) {
     return null;
   }
   const date = formatShortDate(branch.priceUpdatedAt, now);
-  return <Tag tone="warning" icon="time-outline" label={t('status.pricesFrom', { date })} />;
+  return <Tag tone="warning" icon="time-outline" label={t('status.branchPricesFrom', { date })} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { selectSyncProgress } from '../store/catalogSlice.js';
-import { selectIsOnline } from '../store/deviceSlice.js';
+import { selectIsOnline, selectNow } from '../store/deviceSlice.js';
 import { selectPriceNotice, selectStaleDate } from '../store/statusSelectors.js';
 import { refreshPrices } from '../store/syncThunks.js';
 import { spacing } from '../theme/index.js';
@@ -30,6 +30,7 @@ export function PriceStatus({ shouldShowOffline = false, style }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const staleDate = useSelector(selectStaleDate);
+  const now = useSelector(selectNow);
   const notice = useSelector(selectPriceNotice);
   const isOnline = useSelector(selectIsOnline);
   const isOfflineShown = shouldShowOffline && !isOnline && !notice && !staleDate;
@@ -73,7 +74,7 @@ export function PriceStatus({ shouldShowOffline = false, style }) {
       {staleDate && (
         <Banner
           icon="time-outline"
-          message={t('status.pricesFrom', { date: formatDate(staleDate) })}
+          message={t('status.pricesFrom', { date: formatDate(staleDate, now) })}
           action={!notice && refresh}
         />
       )}

@@ -39,7 +39,11 @@ export function CategoryTile({ category, size = DEFAULT_SIZE }) {
 
 function getInitials(name) {
   const [firstWord, secondWord] = name.split(/[\s.-]+/);
-  return secondWord && /^\D/.test(secondWord) ? firstWord[0] + secondWord[0] : name.slice(0, 2);
+  if (secondWord && /^\D/.test(secondWord)) {
+    return firstWord[0] + secondWord[0];
+  }
+  // A doubled letter is skipped: two yods read as a quotation mark.
+  return [...new Set(firstWord)].slice(0, 2).join('');
 }
 
 export function ChainTile({ chain, size = DEFAULT_SIZE }) {

@@ -13,7 +13,7 @@ import { Touchable } from './Touchable.js';
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
 /** Clears the tab bar and the buttons or totals above it. */
-const BOTTOM_OFFSET = 156;
+const BOTTOM_OFFSET = 166;
 
 /** Shows the store's current toast. Mounted once, above the screens and sheets. */
 export function Toast() {
@@ -60,7 +60,7 @@ export function Toast() {
             variant="label"
             color="onInverse"
             isCompact
-            numberOfLines={3}
+            numberOfLines={2}
             style={styles.message}
           >
             {message}

@@ -1,10 +1,17 @@
-import { isolateText } from '../../core/bidi.js';
+import { isolateText, joinParts } from '../../core/bidi.js';
 import { formatShekels } from '../../core/money.js';
+import { normalizeText } from '../../core/text.js';
 import { parseUnitSize } from '../../core/unitSize.js';
 import { LANGUAGES } from './resources.js';
 
 // Price dates and promotion deadlines are Israeli dates, whatever the phone's time zone is.
 const TIME_ZONE = 'Asia/Jerusalem';
+
+const HALF_YEAR_MS = 183 * 24 * 60 * 60 * 1000;
+
+function needsYear(isoTime, now) {
+  return Math.abs(Date.parse(isoTime) - now) > HALF_YEAR_MS;
+}
 
 function groupThousands(digits) {
   return digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
@@ -17,19 +24,39 @@ export function formatAmount(agorot) {
 
 /** Returns the functions that turn values into text in `language`. */
 export function createFormatters(t, language) {
+  const { locale, shortMonthStyle } = LANGUAGES[language];
   const createDateFormat = (options) =>
-    new Intl.DateTimeFormat(LANGUAGES[language].locale, { timeZone: TIME_ZONE, ...options });
+    new Intl.DateTimeFormat(locale, { timeZone: TIME_ZONE, ...options });
   const longDateFormat = createDateFormat({ day: 'numeric', month: 'long' });
-  const shortDateFormat = createDateFormat({ day: 'numeric', month: 'numeric' });
-  const fullDateFormat = createDateFormat({ day: 'numeric', month: 'numeric', year: 'numeric' });
+  const longYearFormat = createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
+  const shortDateFormat = createDateFormat({ day: 'numeric', month: shortMonthStyle });
+  const fullDateFormat = createDateFormat({
+    day: 'numeric',
+    month: shortMonthStyle,
+    year: 'numeric',
+  });
   const timeFormat = createDateFormat({ hour: '2-digit', minute: '2-digit', hour12: false });
 
   const formatPrice = (agorot) => isolateText(`${agorot < 0 ? '−' : ''}₪${formatAmount(agorot)}`);
   const formatRadius = (radiusKm) => t('units.km', { amount: radiusKm });
-  const formatDate = (isoTime) => longDateFormat.format(new Date(isoTime));
+  const formatDate = (isoTime, now) =>
+    (needsYear(isoTime, now) ? longYearFormat : longDateFormat).format(new Date(isoTime));
   const formatChainName = ({ name, nameEn }) => (language === 'en' && nameEn ? nameEn : name);
 
+  function formatProductSize(product) {
+    if (product.isWeighted) {
+      return t('units.byWeight');
+    }
+    const size = parseUnitSize(product.unitSize);
+    if (size === null) {
+      return product.unitSize;
+    }
+    const isSingleUnit = size.unit === 'unit' && size.amount === 1;
+    return isSingleUnit ? null : t(`units.${size.unit}`, { amount: size.amount });
+  }
+
   return {
+    formatProductSize,
     formatPrice,
     formatRadius,
     formatDate,
@@ -43,17 +70,13 @@ export function createFormatters(t, language) {
       `${formatChainName(chain)} ${language === 'en' ? isolateText(name) : name}`,
     formatAddressLabel: ({ label, labelEn }) => (language === 'en' && labelEn ? labelEn : label),
 
-    /** Day and month, with the year when it is more than half a year from `now`. */
-    formatShortDate(isoTime, now) {
-      const date = new Date(isoTime);
-      const isFar = Math.abs(date.getTime() - now) > 183 * 24 * 60 * 60 * 1000;
-      return (isFar ? fullDateFormat : shortDateFormat).format(date);
-    },
+    formatShortDate: (isoTime, now) =>
+      (needsYear(isoTime, now) ? fullDateFormat : shortDateFormat).format(new Date(isoTime)),
 
     formatDateTime(isoTime, now) {
       const date = new Date(isoTime);
       const isToday = fullDateFormat.format(date) === fullDateFormat.format(new Date(now));
-      const values = { date: formatDate(isoTime), time: timeFormat.format(date) };
+      const values = { date: formatDate(isoTime, now), time: timeFormat.format(date) };
       return t(isToday ? 'dates.today' : 'dates.other', values);
     },
 
@@ -69,16 +92,12 @@ export function createFormatters(t, language) {
         : formatRadius((distanceMeters / 1000).toFixed(1));
     },
 
-    formatProductSize(product) {
-      if (product.isWeighted) {
-        return t('units.byWeight');
-      }
-      const size = parseUnitSize(product.unitSize);
-      if (size === null) {
-        return product.unitSize;
-      }
-      const isSingleUnit = size.unit === 'unit' && size.amount === 1;
-      return isSingleUnit ? null : t(`units.${size.unit}`, { amount: size.amount });
+    /** The brand and size. A size that the name already states is not repeated. */
+    formatProductDetails(product) {
+      const size = formatProductSize(product);
+      const isSizeInName =
+        size && ` ${normalizeText(product.name)} `.includes(` ${normalizeText(size)} `);
+      return joinParts(product.brand, !isSizeInName && size);
     },
   };
 }

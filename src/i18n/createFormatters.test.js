@@ -6,7 +6,7 @@ const NOW = Date.parse('2027-01-10T10:00:00Z');
 const english = createFormatters(createI18n('en').t, 'en');
 const hebrew = createFormatters(createI18n('he').t, 'he');
 
-const removeIsolates = (text) => text.replace(/[\u2066-\u2069]/g, '');
+const toPlainText = (text) => text.replace(/[\u2066-\u2069]/g, '').replaceAll('\u00a0', ' ');
 
 describe('prices', () => {
   test.each([
@@ -23,7 +23,7 @@ describe('prices', () => {
   });
 
   test.each(['100g', '100ml', 'unit', 'm', 'kg'])('a price per %s has a Hebrew text', (basis) => {
-    expect(removeIsolates(hebrew.formatUnitPrice({ price: 59, basis }))).toMatch(/^₪0\.59 ל/);
+    expect(toPlainText(hebrew.formatUnitPrice({ price: 59, basis }))).toMatch(/^₪0\.59 ל/);
   });
 });
 
@@ -37,16 +37,20 @@ test.each([
 ])('%i metres at %s precision is %s', (distanceMeters, locationPrecision, expectedText) => {
   const text = english.formatDistance({ distanceMeters, locationPrecision });
 
-  expect(removeIsolates(text)).toBe(expectedText);
+  expect(toPlainText(text)).toBe(expectedText);
 });
 
 describe('dates', () => {
   test('follow Israel’s time zone', () => {
-    expect(english.formatDate('2027-01-09T22:30:00Z')).toBe('10 January');
+    expect(english.formatDate('2027-01-09T22:30:00Z', NOW)).toBe('10 January');
   });
 
   test('have Hebrew month names in Hebrew', () => {
-    expect(hebrew.formatDate('2027-01-09T12:00:00Z')).toBe('9 בינואר');
+    expect(hebrew.formatDate('2027-01-09T12:00:00Z', NOW)).toBe('9 בינואר');
+  });
+
+  test('a date over half a year ago has its year', () => {
+    expect(english.formatDate('2022-11-02T08:00:00Z', NOW)).toBe('2 November 2022');
   });
 
   test.each([
@@ -60,7 +64,7 @@ describe('dates', () => {
     ['2027-01-09T22:05:00Z', 'today at 00:05'],
     ['2027-01-09T21:55:00Z', '9 January, 23:55'],
   ])('the time %s is "%s"', (isoTime, expectedText) => {
-    expect(removeIsolates(english.formatDateTime(isoTime, NOW))).toBe(expectedText);
+    expect(toPlainText(english.formatDateTime(isoTime, NOW))).toBe(expectedText);
   });
 });
 
@@ -71,7 +75,7 @@ describe('product sizes', () => {
     [{ unitSize: '1 kg', isWeighted: true }, 'לפי משקל'],
     [{ unitSize: 'מארז' }, 'מארז'],
   ])('%j is %s', (product, expectedText) => {
-    expect(removeIsolates(hebrew.formatProductSize(product))).toBe(expectedText);
+    expect(toPlainText(hebrew.formatProductSize(product))).toBe(expectedText);
   });
 
   test.each([null, '1 unit'])('%s has no text', (unitSize) => {
@@ -85,4 +89,9 @@ test('a chain without an English name keeps its Hebrew one', () => {
 
 test('an address without a street is the city alone', () => {
   expect(formatBranchAddress({ address: '', city: 'חיפה' })).toBe('חיפה');
+});
+
+test('a size that the name states is not repeated in the details', () => {
+  const product = { name: 'מסטיק 64 גרם', brand: 'אורביט', unitSize: '64 g' };
+  expect(toPlainText(hebrew.formatProductDetails(product))).toBe('אורביט');
 });

@@ -51,7 +51,7 @@ async function searchProduct(catalog, name, branchIds) {
   return { product: undefined, isComplete: false };
 }
 
-async function proposeProduct(catalog, listItem, match, { branchIds, now }) {
+async function proposeProduct(catalog, listItem, match, { branchIds, chainCount, now }) {
   const priceProduct = async (product) =>
     product && (await addLowestPrices(catalog, [product], { branchIds, now }))[0];
 
@@ -63,7 +63,9 @@ async function proposeProduct(catalog, listItem, match, { branchIds, now }) {
     }
   }
   const { product, isComplete } = await searchProduct(catalog, listItem.customName, branchIds);
-  const isAccepted = isComplete && match?.barcode !== null;
+  // A product of one chain would make that chain the cheapest, as the only one that has it.
+  const isComparable = chainCount === 1 || product?.chainIds.length > 1;
+  const isAccepted = isComplete && isComparable && match?.barcode !== null;
   return { listItem, product: (await priceProduct(product)) ?? null, isAccepted };
 }
 
@@ -71,14 +73,15 @@ async function proposeProduct(catalog, listItem, match, { branchIds, now }) {
  * Proposes a product in `branches` for each custom item: the one chosen for it before, or else the
  * most ordinary search result. Resolves to `[{ listItem, product, isAccepted }]`, with a null
  * `product` when there is none. An item starts unaccepted when it was skipped before, or when the
- * product matches only a part of its name.
+ * product matches only a part of its name or is sold by only one of the chains.
  */
 export async function proposeProducts(catalog, { listItems, productMatches, branches, now }) {
   const branchIds = branches.map((branch) => branch.id);
+  const chainCount = new Set(branches.map((branch) => branch.chainId)).size;
   const proposals = [];
   for (const listItem of listItems) {
     const match = productMatches[getItemKey(listItem)];
-    proposals.push(await proposeProduct(catalog, listItem, match, { branchIds, now }));
+    proposals.push(await proposeProduct(catalog, listItem, match, { branchIds, chainCount, now }));
   }
   return proposals;
 }

@@ -35,7 +35,7 @@ const STAPLES = [
   ['תפוז', 'orange', 'oranges'],
   ['אבוקדו', 'avocado', 'avocados'],
   ['עוף שלם', 'עוף', 'chicken'],
-  ['חזה עוף', 'chicken breast'],
+  ['חזה עוף טרי', 'חזה עוף', 'chicken breast'],
   ['בקר טחון', 'בשר טחון', 'טחון', 'ground beef', 'minced meat'],
   ['פילה סלמון', 'סלמון', 'salmon'],
   ['טונה', 'tuna'],

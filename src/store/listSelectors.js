@@ -8,7 +8,7 @@ export const selectListItem = (state, id) => state.lists.listItems[id];
 export const selectSortId = (state) => state.lists.sortId;
 export const selectIsSorting = (state) => selectSortId(state) !== null;
 
-/** `{ id }` of the item that was added last; a new object for each addition. */
+/** `{ id }` of the item that was just added, a new object each time. Null after a paste. */
 export const selectLastAddition = (state) => state.lists.lastAddition;
 
 export const selectLists = createSelector([(state) => state.lists.shoppingLists], (listsById) =>

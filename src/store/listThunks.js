@@ -1,6 +1,6 @@
 import { clampQuantity } from '../../core/limits.js';
-import { getItemKey, getListItemName } from '../../core/listItem.js';
-import { parseKilograms } from '../../core/quantityText.js';
+import { getItemKey, getListItemName, getMatchedQuantity } from '../../core/listItem.js';
+
 import { cleanText } from '../../core/text.js';
 import { createId } from './createId.js';
 import { rememberProductMatches, selectCategoryOverrides } from './historySlice.js';
@@ -146,6 +146,11 @@ export function renameItem(listItem, name) {
   return editActiveList(replaceListItems({ listId: listItem.listId, listItems: [renamedItem] }));
 }
 
+export function replaceProduct(listItem, product) {
+  const listItems = [{ ...listItem, ...getProductFields(product) }];
+  return editActiveList(replaceListItems({ listId: listItem.listId, listItems }));
+}
+
 export const changeQuantity = (id, quantity) => editActiveList(setItemQuantity({ id, quantity }));
 
 export const changeChecked = (id, checked) => editActiveList(setItemChecked({ id, checked }));
@@ -169,23 +174,27 @@ export function deleteItems(listItems) {
 }
 
 /** Returns `listItem` as `product`, keeping the category that the shopper chose for its name. */
-function matchItem(state, listItem, product) {
+function matchItem(state, listItem, product, quantity = getMatchedQuantity(listItem, product)) {
   const categoryOverride = selectCategoryOverrides(state)[getItemKey(listItem)];
   const categoryFields = categoryOverride &&
     listItem.category === null && { category: categoryOverride.category, categorySource: 'manual' };
-  const kilograms = (product.isWeighted && parseKilograms(listItem.customName)) || 1;
-  const quantity = clampQuantity(listItem.quantity * kilograms);
+
   return { ...listItem, ...getProductFields(product), ...categoryFields, quantity };
 }
 
-/** Turns custom items into products. `choices` are `[{ listItem, product }]`; null skips one. */
+/**
+ * Turns custom items into products. `choices` are `[{ listItem, product, quantity? }]`, and a null
+ * `product` skips its item.
+ */
 export function applyProductMatches(choices) {
   return (dispatch, getState) => {
     const state = getState();
     // An item may have been edited or deleted since its product was proposed.
-    const listItems = choices.flatMap(({ listItem: { id }, product }) => {
+    const listItems = choices.flatMap(({ listItem: { id }, product, quantity }) => {
       const listItem = selectListItem(state, id);
-      return product && listItem?.barcode === null ? matchItem(state, listItem, product) : [];
+      return product && listItem?.barcode === null
+        ? matchItem(state, listItem, product, quantity)
+        : [];
     });
     const matches = choices.map(({ listItem, product }) => ({
       itemKey: getItemKey(listItem),

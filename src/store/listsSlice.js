@@ -69,7 +69,8 @@ export const listsSlice = createSlice({
     addListItems(state, { payload: { listId, listItems } }) {
       const idsByKey = indexItemIds(state, listId);
       listItems.forEach((listItem) => mergeItem(state, idsByKey, listItem));
-      state.lastAddition = { id: idsByKey.get(getItemKey(listItems[0])) };
+      state.lastAddition =
+        listItems.length === 1 ? { id: idsByKey.get(getItemKey(listItems[0])) } : null;
     },
     restoreListItems(state, action) {
       if (action.payload.listId in state.shoppingLists) {

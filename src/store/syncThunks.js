@@ -30,17 +30,19 @@ export function syncPrices(location) {
       return false;
     }
     const syncId = createId();
-    const dispatchIfLatest = (action) => selectSyncId(getState()) === syncId && dispatch(action);
+    const isLatest = () => selectSyncId(getState()) === syncId;
+    const onProgress = (progress) => isLatest() && dispatch(setSyncProgress(progress));
     dispatch(beginSync(syncId));
-    const errorCode = await catalog
-      .sync({ location, onProgress: (progress) => dispatchIfLatest(setSyncProgress(progress)) })
-      .then(
-        () => null,
-        (error) => error.code,
-      );
+    const errorCode = await catalog.sync({ location, onProgress }).then(
+      () => null,
+      (error) => error.code,
+    );
     // A superseded sync may have replaced the snapshot, and a failed one may have dropped it.
     await dispatch(loadSnapshot());
-    dispatchIfLatest(endSync(errorCode === 'cancelled' ? null : errorCode));
+    if (!isLatest()) {
+      return false;
+    }
+    dispatch(endSync(errorCode === 'cancelled' ? null : errorCode));
     return errorCode === null;
   };
 }

@@ -40,6 +40,20 @@ describe('triggers', () => {
     expect([app.select(selectSyncStatus), app.source.requests]).toEqual(['never', []]);
   });
 
+  test('returning to the foreground replaces a sync whose connection died', async () => {
+    const app = await openOutdatedApp();
+    app.source.setInterceptor(() => new Promise(() => {}));
+    app.dispatch(refreshPrices());
+    await flushTasks();
+    app.setDevice({ isForeground: false });
+    app.source.setInterceptor(null);
+
+    app.setDevice({ isForeground: true });
+
+    await app.waitUntilIdle();
+    expect(getTotal(app)).toBe(650);
+  });
+
   test('opening the app syncs and reprices the list', async () => {
     const app = await (await openOutdatedApp()).restart();
     await app.waitUntilIdle();

@@ -1,4 +1,3 @@
-import { selectIsSyncing } from './catalogSlice.js';
 import {
   selectIsForeground,
   selectIsOnline,
@@ -34,8 +33,8 @@ export function watchDevice(store, { appState, clock, network }) {
     dispatch(setForeground(isForeground));
     updateClock();
     if (isForeground) {
-      const shouldSync = selectIsOnline(getState()) && !selectIsSyncing(getState());
-      dispatch(shouldSync ? refreshPrices() : refreshPosition());
+      // A sync that was running may have lost its connection in the background, so it is replaced.
+      dispatch(selectIsOnline(getState()) ? refreshPrices() : refreshPosition());
     }
   }
 

@@ -45,7 +45,7 @@ export const scenes = [
       await app.capture('list-flat');
       await openItem(app, 2);
       await app.capture('list-product-item');
-      await app.press(app.page.getByText(app.t('list.changeCategory')));
+      await app.press(app.t('list.changeCategory'));
       await app.capture('list-category-picker');
       await app.pressBack();
       await app.swipe(app.page.getByTestId('list-item'), {

@@ -55,7 +55,7 @@ describe('branch totals', () => {
     await openBasket([MILK, BREAD]);
 
     expect(readBranchTotals().at(-1)).toEqual(
-      expect.arrayContaining(['₪7.50', '1 missing', 'partial basket', 'Prices from 05/01']),
+      expect.arrayContaining(['₪7.50', '1 missing', 'partial basket', 'Updated 5 Jan']),
     );
   });
 
@@ -117,7 +117,7 @@ describe('a split between two branches', () => {
   test('is offered when it covers more items', async () => {
     await openBasket([BREAD, SHAMPOO]);
 
-    expect(getText('Gets 1 more product, for ₪23.00 in all')).toBeOnTheScreen();
+    expect(getText('Gets 1 more product on your list')).toBeOnTheScreen();
   });
 
   test('says what to buy where', async () => {

@@ -10,6 +10,7 @@ import { Header } from '../../components/Header.js';
 import { PriceStatus } from '../../components/PriceStatus.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
+import { useListName } from '../../hooks/useListName.js';
 import { selectBasket, selectCheapestBranch } from '../../store/basketSelectors.js';
 import { selectActiveList, selectCustomCount } from '../../store/listSelectors.js';
 import { BasketAdvice } from './BasketAdvice.js';
@@ -70,7 +71,8 @@ function BranchTotals({ basket, winner, onMatch }) {
 
 export function BasketScreen({ navigation }) {
   const { t } = useTranslation();
-  const listName = useSelector((state) => selectActiveList(state)?.name);
+  const getListName = useListName();
+  const listName = getListName(useSelector((state) => selectActiveList(state)?.name));
   const basket = useSelector(selectBasket);
   const winner = useSelector(selectCheapestBranch);
   const branchCount = basket.branches.length;

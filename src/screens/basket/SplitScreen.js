@@ -9,10 +9,12 @@ import { PriceDateTag } from '../../components/PriceDateTag.js';
 import { PriceStatus } from '../../components/PriceStatus.js';
 import { Row } from '../../components/Row.js';
 import { Screen, ScreenBody } from '../../components/Screen.js';
+import { SectionTitle } from '../../components/SectionTitle.js';
 import { Tag, TagRow } from '../../components/Tag.js';
 import { IconTile } from '../../components/Tiles.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { getBestSplit, selectBasket, selectItemsByBarcode } from '../../store/basketSelectors.js';
+import { selectActiveItems } from '../../store/listSelectors.js';
 import { createStyles } from '../../theme/index.js';
 import { ListedProductRow } from '../product/ListedProductRow.js';
 import { describeSplit } from './describeSplit.js';
@@ -41,6 +43,29 @@ function Stop({ stop: { branch, purchases, total } }) {
         />
       ))}
     </Card>
+  );
+}
+
+function MissingItems({ split }) {
+  const { t } = useTranslation();
+  const purchasedBarcodes = split.stops.flatMap((stop) =>
+    stop.purchases.map(({ barcode }) => barcode),
+  );
+  const missingItems = useSelector(selectActiveItems).filter(
+    ({ barcode }) => barcode !== null && !purchasedBarcodes.includes(barcode),
+  );
+  if (missingItems.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={t('basket.split.missing')} />
+      <Card>
+        {missingItems.map((listItem) => (
+          <ListedProductRow key={listItem.id} listItem={listItem} />
+        ))}
+      </Card>
+    </>
   );
 }
 
@@ -78,6 +103,7 @@ export function SplitScreen() {
             {split.stops.map((stop) => (
               <Stop key={stop.branch.id} stop={stop} />
             ))}
+            <MissingItems split={split} />
           </>
         )}
       </ScreenBody>

@@ -14,8 +14,8 @@ export function WinnerCard({ winner }) {
     <View testID="cheapest-branch" style={styles.card}>
       <View style={styles.heading}>
         <Icon name="trophy" size={15} color="cheapest" />
-        <AppText role="heading" variant="captionStrong" color="cheapest">
-          {t('basket.winner')}
+        <AppText role="heading" variant="captionStrong" color="cheapest" style={styles.title}>
+          {t(winner.missingCount > 0 ? 'basket.fullestWinner' : 'basket.winner')}
         </AppText>
       </View>
       <BranchRow
@@ -35,5 +35,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.cheapestSurface,
     borderRadius: radii.card,
   },
+  title: { flexShrink: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.md },
 }));

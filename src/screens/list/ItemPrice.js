@@ -1,32 +1,56 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { getLinePrice } from '../../../core/basket.js';
 import { AppText } from '../../components/AppText.js';
-import { TagRow } from '../../components/Tag.js';
+import { Tag, TagRow } from '../../components/Tag.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectBasketLine } from '../../store/basketSelectors.js';
-import { selectBranchesInRange } from '../../store/branchSelectors.js';
+import { selectBranchesInRange, selectCurrentBranch } from '../../store/branchSelectors.js';
 
-/** A list item's lowest unit price in range and the chain that has it, or why it has none. */
-export function ItemPrice({ listItem }) {
+/** The lowest price and its chain, and the price at the branch that the shopper is in. */
+function LinePrices({ line, isWeighted }) {
   const { t } = useTranslation();
   const { formatChainName, formatPrice, formatUnitPrice } = useFormatters();
+  const currentBranch = useSelector(selectCurrentBranch);
+  const lowestPrice = getLinePrice(line, line.cheapestBranch.id);
+  const priceHere = currentBranch && getLinePrice(line, currentBranch.id);
+  const isCheapestHere = priceHere?.total === lowestPrice.total;
+
+  function formatLinePrice({ total, unitPrice }) {
+    if (unitPrice === null) {
+      const quantity = isWeighted ? t('units.kg', { amount: line.quantity }) : line.quantity;
+      return t('product.promotion.bundle', { quantity, price: formatPrice(total) });
+    }
+    return isWeighted ? formatUnitPrice({ price: unitPrice, basis: 'kg' }) : formatPrice(unitPrice);
+  }
+
+  return (
+    <TagRow>
+      <AppText variant="captionStrong" color="cheapest">
+        {formatLinePrice(lowestPrice)}
+      </AppText>
+      <AppText variant="footnote" color="textSecondary">
+        {isCheapestHere
+          ? t('list.cheapestHere')
+          : t('list.cheapestAt', { chain: formatChainName(line.cheapestBranch.chain) })}
+      </AppText>
+      {currentBranch && !priceHere && <Tag tone="danger" label={t('branch.missing')} />}
+      {priceHere && !isCheapestHere && (
+        <Tag label={t('list.priceHere', { price: formatLinePrice(priceHere) })} />
+      )}
+    </TagRow>
+  );
+}
+
+/** A list item's prices, or why it has none. */
+export function ItemPrice({ listItem }) {
+  const { t } = useTranslation();
   const line = useSelector((state) => selectBasketLine(state, listItem.barcode));
   const hasBranches = useSelector((state) => selectBranchesInRange(state).length > 0);
 
-  if (line?.cheapest) {
-    const { branch, unitPrice: price } = line.cheapest;
-    return (
-      <TagRow>
-        <AppText variant="captionStrong" color="cheapest">
-          {listItem.isWeighted ? formatUnitPrice({ price, basis: 'kg' }) : formatPrice(price)}
-        </AppText>
-        <AppText variant="footnote" color="textSecondary">
-          {t('list.cheapestAt', { chain: formatChainName(branch.chain) })}
-        </AppText>
-      </TagRow>
-    );
+  if (line?.cheapestBranch) {
+    return <LinePrices line={line} isWeighted={listItem.isWeighted} />;
   }
-
   const productReason = line && hasBranches ? 'list.notSoldNearby' : 'list.noPrice';
   return (
     <AppText variant="caption" color="textSecondary">

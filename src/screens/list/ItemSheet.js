@@ -6,13 +6,21 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MAX_ITEM_NAME_LENGTH } from '../../../core/limits.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { Chip, ChipGroup } from '../../components/Chip.js';
 import { QuantityStepper } from '../../components/QuantityStepper.js';
 import { Row } from '../../components/Row.js';
 import { Sheet, SheetBody } from '../../components/Sheet.js';
 import { CategoryTile, IconTile } from '../../components/Tiles.js';
 import { selectItemCategory, selectListItem } from '../../store/listSelectors.js';
-import { changeCategory, changeQuantity, deleteItems, renameItem } from '../../store/listThunks.js';
+import {
+  changeCategory,
+  changeQuantity,
+  deleteItems,
+  renameItem,
+  replaceProduct,
+} from '../../store/listThunks.js';
 import { spacing } from '../../theme/index.js';
+import { ProductPicker } from '../product/ProductPicker.js';
 import { PriceSheet } from '../product/PriceSheet.js';
 import { useProductOffers } from '../product/useProductOffers.js';
 import { CategorySheet } from './CategorySheet.js';
@@ -40,7 +48,8 @@ function ItemActions({ listItem }) {
   );
 }
 
-function ProductItemSheet({ listItem, categoryRow, onClose }) {
+function ProductItemSheet({ listItem, category, onChangeCategory, onReplace, onClose }) {
+  const { t } = useTranslation();
   const result = useProductOffers(listItem.barcode);
   if (result === undefined) {
     return null;
@@ -55,12 +64,21 @@ function ProductItemSheet({ listItem, categoryRow, onClose }) {
       footer={<ItemActions listItem={listItem} />}
       onClose={onClose}
     >
-      <Card>{categoryRow}</Card>
+      <ChipGroup>
+        <Chip
+          icon="grid-outline"
+          label={t(`categories.${category}`)}
+          aria-label={t('list.changeCategory')}
+          aria-valuetext={t(`categories.${category}`)}
+          onPress={onChangeCategory}
+        />
+        <Chip icon="swap-horizontal" label={t('list.replaceProduct')} onPress={onReplace} />
+      </ChipGroup>
     </PriceSheet>
   );
 }
 
-function CustomItemSheet({ listItem, categoryRow, onRename, onClose }) {
+function CustomItemSheet({ listItem, category, onChangeCategory, onRename, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const matchProduct = () => {
@@ -78,7 +96,13 @@ function CustomItemSheet({ listItem, categoryRow, onRename, onClose }) {
             subtitle={t('list.matchItemHint')}
             onPress={matchProduct}
           />
-          {categoryRow}
+          <Row
+            hasChevron
+            leading={<CategoryTile category={category} />}
+            title={t(`categories.${category}`)}
+            subtitle={t('list.changeCategory')}
+            onPress={onChangeCategory}
+          />
           <Row
             hasChevron
             leading={<IconTile icon="create-outline" />}
@@ -131,20 +155,23 @@ export function ItemSheet({ id, onClose }) {
     );
   }
 
-  const categoryRow = (
-    <Row
-      hasChevron
-      leading={<CategoryTile category={category} />}
-      title={t(`categories.${category}`)}
-      subtitle={t('list.changeCategory')}
-      onPress={() => setStep('category')}
-    />
-  );
-  const sheetProps = { listItem, categoryRow, onClose };
+  if (step === 'product') {
+    // The first word is the kind of product, so it finds the other brands and sizes.
+    const [kind] = listItem.productName.split(' ');
+    return (
+      <ProductPicker
+        initialQuery={kind}
+        onSelect={(product) => dispatch(replaceProduct(listItem, product))}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const sheetProps = { listItem, category, onClose, onChangeCategory: () => setStep('category') };
   return listItem.barcode === null ? (
     <CustomItemSheet {...sheetProps} onRename={() => setStep('name')} />
   ) : (
-    <ProductItemSheet {...sheetProps} />
+    <ProductItemSheet {...sheetProps} onReplace={() => setStep('product')} />
   );
 }
 

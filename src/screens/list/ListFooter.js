@@ -36,32 +36,36 @@ function CurrentBranchTag({ cheapestBranch }) {
   return <Tag icon="location" label={label} />;
 }
 
-function CheapestTotal({ branchTotal: { branch, total, missingCount } }) {
-  const { t } = useTranslation();
+function CheapestTotal({ branchTotal: { branch, total } }) {
   const { formatBranchName } = useFormatters();
-  const customCount = useSelector(selectCustomCount);
   return (
     <>
       <TagRow>
         <Animated.View key={total} entering={FadeIn.duration(180)}>
           <Price agorot={total} variant="title" isCompact />
         </Animated.View>
-        {missingCount > 0 && (
-          <Tag tone="danger" label={t('basket.missingCount', { count: missingCount })} />
-        )}
-        {customCount > 0 && <Tag tone="warning" label={t('list.unpricedCount', { customCount })} />}
       </TagRow>
-      <AppText variant="caption" color="textSecondary" numberOfLines={2} isCompact>
-        {joinParts(
-          formatBranchName(branch),
-          missingCount === 0 && t('basket.missingCount', { count: 0 }),
-        )}
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} isCompact>
+        {formatBranchName(branch)}
       </AppText>
-      <TagRow>
-        <PriceDateTag branch={branch} />
-        <CurrentBranchTag cheapestBranch={branch} />
-      </TagRow>
     </>
+  );
+}
+
+/** What the total leaves out, and how old it is. */
+function TotalTags({ branchTotal: { branch, missingCount } }) {
+  const { t } = useTranslation();
+  const customCount = useSelector(selectCustomCount);
+  return (
+    <TagRow>
+      <Tag
+        tone={missingCount > 0 ? 'danger' : 'neutral'}
+        label={t('basket.missingCount', { count: missingCount })}
+      />
+      {customCount > 0 && <Tag tone="warning" label={t('list.unpricedCount', { customCount })} />}
+      <PriceDateTag branch={branch} />
+      <CurrentBranchTag cheapestBranch={branch} />
+    </TagRow>
   );
 }
 
@@ -79,44 +83,47 @@ export function ListFooter() {
   const compare = () => navigation.navigate('Basket');
   return (
     <View testID="list-footer" style={styles.footer}>
-      <View style={styles.summary}>
-        {branchTotal === null ? (
-          <AppText variant="label" color="textSecondary" isCompact>
-            {t('list.noTotal')}
-          </AppText>
+      <View style={styles.totalLine}>
+        <View style={styles.summary}>
+          {branchTotal === null ? (
+            <AppText variant="label" color="textSecondary" isCompact>
+              {t('list.noTotal')}
+            </AppText>
+          ) : (
+            <CheapestTotal branchTotal={branchTotal} />
+          )}
+        </View>
+        {isLargeText ? (
+          <IconButton
+            variant="primary"
+            icon="podium-outline"
+            label={t('basket.title')}
+            onPress={compare}
+          />
         ) : (
-          <CheapestTotal branchTotal={branchTotal} />
+          <Button
+            variant={branchTotal === null ? 'secondary' : 'primary'}
+            label={t('basket.title')}
+            onPress={compare}
+          />
         )}
       </View>
-      {isLargeText ? (
-        <IconButton
-          variant="primary"
-          icon="podium-outline"
-          label={t('basket.title')}
-          onPress={compare}
-        />
-      ) : (
-        <Button
-          variant={branchTotal === null ? 'secondary' : 'primary'}
-          label={t('basket.title')}
-          onPress={compare}
-        />
-      )}
+      {branchTotal !== null && <TotalTags branchTotal={branchTotal} />}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: `0 -6px 16px ${colors.shadow}`,
   },
+  totalLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1 },
 }));

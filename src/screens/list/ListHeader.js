@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { joinParts } from '../../../core/bidi.js';
+import { MAX_LIST_NAME_LENGTH } from '../../../core/limits.js';
 import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
+import { useListName } from '../../hooks/useListName.js';
 import {
   selectActiveList,
   selectCheckedCount,
@@ -11,7 +13,7 @@ import {
 } from '../../store/listSelectors.js';
 import { createList, renameActiveList } from '../../store/listThunks.js';
 import { shareActiveList } from '../../store/shareThunks.js';
-import { MAX_LIST_NAME_LENGTH } from '../../../core/limits.js';
+
 import { ListMenu } from './ListMenu.js';
 import { ListSwitcher } from './ListSwitcher.js';
 import { NameDialog } from './NameDialog.js';
@@ -20,7 +22,8 @@ import { NameDialog } from './NameDialog.js';
 export function ListHeader({ children }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const name = useSelector((state) => selectActiveList(state)?.name) ?? t('list.defaultName');
+  const getListName = useListName();
+  const name = getListName(useSelector((state) => selectActiveList(state)?.name));
   const itemCount = useSelector(selectItemCount);
   const checkedCount = useSelector(selectCheckedCount);
   const [overlay, setOverlay] = useState(null);

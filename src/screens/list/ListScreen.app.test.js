@@ -135,7 +135,7 @@ describe('prices', () => {
   test('the footer shows the date of old prices', async () => {
     await renderList([SHAMPOO]);
 
-    expect(readListFooter()).toContain('Prices from 05/01');
+    expect(readListFooter()).toContain('Updated 5 Jan');
   });
 
   test('a checked item stays in the total', async () => {

@@ -6,12 +6,14 @@ import { CheckMark } from '../../components/CheckMark.js';
 import { Row } from '../../components/Row.js';
 import { Sheet, SheetBody } from '../../components/Sheet.js';
 import { IconTile } from '../../components/Tiles.js';
+import { useListName } from '../../hooks/useListName.js';
 import { selectListItemsById, selectLists } from '../../store/listSelectors.js';
 import { activateList } from '../../store/listsSlice.js';
 
 export function ListSwitcher({ onCreate, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const getListName = useListName();
   const lists = useSelector(selectLists);
   const listItems = Object.values(useSelector(selectListItemsById));
 
@@ -31,7 +33,7 @@ export function ListSwitcher({ onCreate, onClose }) {
                 role="radio"
                 aria-checked={list.isActive}
                 leading={<IconTile icon="basket-outline" />}
-                title={list.name}
+                title={getListName(list.name)}
                 subtitle={t('list.itemCount', {
                   count: listItems.filter(({ listId }) => listId === list.id).length,
                 })}

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_ITEM_NAME_LENGTH, MAX_PASTED_ITEM_COUNT } from '../../../core/limits.js';
-import { getItemKey } from '../../../core/listItem.js';
+import { getItemKey, getMatchedQuantity } from '../../../core/listItem.js';
+import { removeKilograms } from '../../../core/quantityText.js';
 import { matchesQuery } from '../../../core/text.js';
 import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
@@ -12,24 +13,33 @@ import { ScreenBody } from '../../components/Screen.js';
 import { IconTile } from '../../components/Tiles.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
-import { selectItemHistory } from '../../store/historySlice.js';
+import { selectItemHistory, selectProductMatches } from '../../store/historySlice.js';
+import { selectActiveItems } from '../../store/listSelectors.js';
 import { addHistoryItem, addItems } from '../../store/listThunks.js';
 import { SearchResultRow } from '../product/ProductRow.js';
 
 const PRODUCT_COUNT = 12;
 const HISTORY_COUNT = 3;
 
-/** Earlier items that match `query`, apart from the typed text itself. */
+/** The product that `query` was matched to before, then other earlier items that are not listed. */
 function useEarlierItems(query) {
   const history = useSelector(selectItemHistory);
+  const productMatches = useSelector(selectProductMatches);
+  const listItems = useSelector(selectActiveItems);
   return useMemo(() => {
+    if (query === '') {
+      return [];
+    }
     const typedKey = getItemKey({ barcode: null, customName: query });
-    return query === ''
-      ? []
-      : history
-          .filter(({ itemKey, name }) => itemKey !== typedKey && matchesQuery(name, query))
-          .slice(0, HISTORY_COUNT);
-  }, [history, query]);
+    const matchedKey = productMatches[typedKey]?.barcode;
+    const excludedKeys = new Set([typedKey, matchedKey, ...listItems.map(getItemKey)]);
+    return [
+      ...history.filter(({ itemKey }) => itemKey === matchedKey),
+      ...history.filter(
+        ({ itemKey, name }) => !excludedKeys.has(itemKey) && matchesQuery(name, query),
+      ),
+    ].slice(0, HISTORY_COUNT);
+  }, [history, listItems, productMatches, query]);
 }
 
 /** What the add field's text can become: a custom item, an earlier item or a catalog product. */
@@ -38,7 +48,7 @@ export function Suggestions({ addField }) {
   const dispatch = useDispatch();
   const { entries, error } = addField;
   const { name = '', quantity = 1 } = entries.length === 1 ? entries[0] : {};
-  const { products } = useProductSearch(name, PRODUCT_COUNT);
+  const { products } = useProductSearch(removeKilograms(name), PRODUCT_COUNT);
   const earlierItems = useEarlierItems(name);
   const limits = { maxLength: MAX_ITEM_NAME_LENGTH, maxCount: MAX_PASTED_ITEM_COUNT };
   const errorMessage = error && t(`list.addErrors.${error}`, limits);
@@ -53,7 +63,13 @@ export function Suggestions({ addField }) {
     <SearchResultRow
       key={product.barcode}
       product={product}
-      onPress={() => add(addItems([{ product, quantity }]))}
+      onPress={() =>
+        add(
+          addItems([
+            { product, quantity: getMatchedQuantity({ customName: name, quantity }, product) },
+          ]),
+        )
+      }
     />
   );
 

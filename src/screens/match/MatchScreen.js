@@ -13,7 +13,7 @@ import { useProductProposals } from '../../hooks/useProductProposals.js';
 import { applyProductMatches } from '../../store/listThunks.js';
 import { selectPriceAvailability } from '../../store/statusSelectors.js';
 import { useTheme } from '../../theme/index.js';
-import { ProductPicker } from './ProductPicker.js';
+import { ProductPicker } from '../product/ProductPicker.js';
 import { ProposalRow } from './ProposalRow.js';
 
 /** Proposes a catalog product for each custom item, to accept, change or skip in one step. */
@@ -34,8 +34,9 @@ export function MatchScreen({ navigation, route }) {
     setChangesById({ ...changesById, [id]: { ...changesById[id], ...changes } });
 
   function applyProposals() {
-    const choices = proposals.map(({ listItem, product, isAccepted }) => ({
+    const choices = proposals.map(({ listItem, product, quantity, isAccepted }) => ({
       listItem,
+      quantity,
       product: isAccepted ? product : null,
     }));
     dispatch(applyProductMatches(choices));
@@ -63,6 +64,7 @@ export function MatchScreen({ navigation, route }) {
                   changeProposal(proposal.listItem, { isAccepted: !proposal.isAccepted })
                 }
                 onChange={() => setPickingItem(proposal.listItem)}
+                onQuantityChange={(quantity) => changeProposal(proposal.listItem, { quantity })}
               />
             )}
           />
@@ -88,7 +90,9 @@ export function MatchScreen({ navigation, route }) {
       {pickingItem && (
         <ProductPicker
           initialQuery={pickingItem.customName}
-          onSelect={(product) => changeProposal(pickingItem, { product, isAccepted: true })}
+          onSelect={(product) =>
+            changeProposal(pickingItem, { product, quantity: undefined, isAccepted: true })
+          }
           onClose={() => setPickingItem(null)}
         />
       )}

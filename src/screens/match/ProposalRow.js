@@ -1,36 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { getMatchedQuantity } from '../../../core/listItem.js';
 import { AppText } from '../../components/AppText.js';
 import { CheckMark } from '../../components/CheckMark.js';
 import { Icon } from '../../components/Icon.js';
 import { QuantityStepper } from '../../components/QuantityStepper.js';
 import { Touchable } from '../../components/Touchable.js';
-import { selectListItem } from '../../store/listSelectors.js';
-import { changeQuantity } from '../../store/listThunks.js';
+
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { SearchResultRow } from '../product/ProductRow.js';
 
-/** Without it, "6 bananas" would become 6 kg unnoticed. */
-function WeightQuestion({ id }) {
+/** A typed count such as "6 bananas" does not say how many kilograms to price. */
+function WeightQuestion({ quantity, onChange }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const quantity = useSelector((state) => selectListItem(state, id)?.quantity ?? 1);
+
   return (
     <View style={[styles.heading, styles.weight]}>
       <AppText variant="caption" color="textSecondary" style={styles.weightNote}>
         {t('match.byWeight')}
       </AppText>
-      <QuantityStepper
-        isWeighted
-        quantity={quantity}
-        onChange={(nextQuantity) => dispatch(changeQuantity(id, nextQuantity))}
-      />
+      <QuantityStepper isWeighted quantity={quantity} onChange={onChange} />
     </View>
   );
 }
 
-export function ProposalRow({ proposal: { listItem, product, isAccepted }, onToggle, onChange }) {
+export function ProposalRow({
+  proposal: { listItem, product, quantity, isAccepted },
+  onToggle,
+  onChange,
+  onQuantityChange,
+}) {
   const { t } = useTranslation();
   const name = listItem.customName;
   return (
@@ -64,7 +63,12 @@ export function ProposalRow({ proposal: { listItem, product, isAccepted }, onTog
           {t('match.noProposal')}
         </AppText>
       )}
-      {isAccepted && product.isWeighted && <WeightQuestion id={listItem.id} />}
+      {isAccepted && product.isWeighted && (
+        <WeightQuestion
+          quantity={quantity ?? getMatchedQuantity(listItem, product)}
+          onChange={onQuantityChange}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { compareOffers } from '../../../core/comparison.js';
 import { PriceStatus } from '../../components/PriceStatus.js';
 import { Sheet } from '../../components/Sheet.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+
 import { selectBranchesInRange, selectCurrentBranch } from '../../store/branchSelectors.js';
 import { selectNow } from '../../store/deviceSlice.js';
 import { spacing } from '../../theme/index.js';
@@ -18,7 +18,9 @@ import { PriceSummary } from './PriceSummary.js';
 import { ProductHeader } from './ProductHeader.js';
 
 const SNAP_POINTS = ['80%', '100%'];
-const LARGE_TEXT_SNAP_POINTS = ['100%'];
+const FULL_SNAP_POINTS = ['100%'];
+/** On a shorter screen, or with larger text, a partial sheet would show hardly any branch. */
+const MIN_PARTIAL_SHEET_HEIGHT = 700;
 
 function useComparison(offers, quantity) {
   const branches = useSelector(selectBranchesInRange);
@@ -93,7 +95,8 @@ function OfferList({ product, offers, quantity, onTypingChange, onClose, childre
 
 /** A product's prices in range for `quantity` units. `children` go under the product's name. */
 export function PriceSheet({ footer, hasBackdrop, ...listProps }) {
-  const snapPoints = useIsLargeText() ? LARGE_TEXT_SNAP_POINTS : SNAP_POINTS;
+  const { height, fontScale } = useWindowDimensions();
+  const snapPoints = height / fontScale < MIN_PARTIAL_SHEET_HEIGHT ? FULL_SNAP_POINTS : SNAP_POINTS;
   return (
     <Sheet
       snapPoints={snapPoints}

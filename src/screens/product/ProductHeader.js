@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinParts } from '../../../core/bidi.js';
+
 import { getProductCategory } from '../../../core/listItem.js';
 import { AppText } from '../../components/AppText.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -10,8 +10,8 @@ import { spacing } from '../../theme/index.js';
 
 export function ProductHeader({ product, onClose }) {
   const { t } = useTranslation();
-  const { formatProductSize } = useFormatters();
-  const details = joinParts(product.brand, formatProductSize(product));
+  const { formatProductDetails } = useFormatters();
+  const details = formatProductDetails(product);
   return (
     <View style={styles.header}>
       <CategoryTile category={getProductCategory(product)} size={52} />

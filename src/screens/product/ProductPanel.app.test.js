@@ -85,9 +85,9 @@ describe('branch rows', () => {
   test('show the date of prices that are more than 3 days old', async () => {
     await openPanel(MILK);
 
-    const datedOffers = readOffers().filter((texts) => texts.join().includes('Prices from'));
+    const datedOffers = readOffers().filter((texts) => texts.join().includes('Updated'));
 
-    expect(datedOffers).toEqual([expect.arrayContaining(['Gamma', 'Prices from 05/01'])]);
+    expect(datedOffers).toEqual([expect.arrayContaining(['Gamma', 'Updated 5 Jan'])]);
   });
 
   test('open Branch detail, and going back returns to the panel', async () => {
@@ -105,7 +105,7 @@ describe('promotions', () => {
   test('a sale shows its price, the regular price and its end date', async () => {
     await openPanel(COFFEE);
 
-    expect(readOffers()[0]).toEqual(expect.arrayContaining(['₪8.00', 'Sale · until 11/01']));
+    expect(readOffers()[0]).toEqual(expect.arrayContaining(['₪8.00', 'Sale · until 11 Jan']));
     expect(getField(matchText('Regular price ₪10.00'))).toBeOnTheScreen();
   });
 

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectListedQuantity } from '../../store/listSelectors.js';
 import { addItemWithToast } from '../../store/listThunks.js';
+import { hideToast } from '../../store/toastSlice.js';
 import { AddToListBar } from './AddToListBar.js';
 import { PriceSheet } from './PriceSheet.js';
 import { UnknownProductSheet } from './UnknownProductSheet.js';
@@ -21,6 +22,10 @@ export function ProductPanel({ barcode, onClose, onEditingChange, hasBackdrop })
   const [quantity, setQuantity] = useState(1);
   const [isTyping, setIsTyping] = useState(false);
 
+  // The previous product's toast would cover this one's prices.
+  useEffect(() => {
+    dispatch(hideToast());
+  }, [barcode, dispatch]);
   useReportedFlag(isTyping || quantity !== 1, onEditingChange);
 
   if (result === undefined) {

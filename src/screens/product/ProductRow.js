@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { joinParts } from '../../../core/bidi.js';
+
 import { getProductCategory } from '../../../core/listItem.js';
 import { AppText } from '../../components/AppText.js';
 import { Price } from '../../components/Price.js';
@@ -12,12 +12,12 @@ import { selectChains } from '../../store/branchSelectors.js';
 
 /** A product's category, name, brand and size. */
 export function ProductRow({ product, ...rowProps }) {
-  const { formatProductSize } = useFormatters();
+  const { formatProductDetails } = useFormatters();
   return (
     <Row
       leading={<CategoryTile category={getProductCategory(product)} />}
       title={product.name}
-      subtitle={joinParts(product.brand, formatProductSize(product))}
+      subtitle={formatProductDetails(product)}
       {...rowProps}
     />
   );

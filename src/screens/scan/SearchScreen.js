@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDispatch } from 'react-redux';
-import { parseBarcode } from '../../../core/barcode.js';
+import { formatBarcode, parseBarcode } from '../../../core/barcode.js';
 import { MAX_ITEM_NAME_LENGTH } from '../../../core/limits.js';
 import { cleanText } from '../../../core/text.js';
 import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { Header } from '../../components/Header.js';
-import { Screen } from '../../components/Screen.js';
+import { Screen, ScreenBody } from '../../components/Screen.js';
 import { TextField } from '../../components/TextField.js';
 import { addItemWithToast } from '../../store/listThunks.js';
 import { ProductPanel } from '../product/ProductPanel.js';
@@ -27,20 +28,34 @@ export function SearchScreen({ route }) {
     setQuery('');
   }
 
-  const noResultsAction = typedBarcode ? (
-    <Button
-      icon="barcode-outline"
-      label={t('scan.manualEntry.submit')}
-      onPress={() => openPanel(typedBarcode)}
-    />
-  ) : (
-    <Button
-      variant="secondary"
-      icon="add"
-      label={t('scan.search.addCustom')}
-      onPress={addCustomItem}
-    />
-  );
+  function renderResults() {
+    if (cleanText(query) === '') {
+      return <RecentScans onSelect={openPanel} />;
+    }
+    if (typedBarcode) {
+      return (
+        <ScreenBody>
+          <EmptyState icon="barcode-outline" title={formatBarcode(typedBarcode)}>
+            <Button label={t('scan.manualEntry.submit')} onPress={() => openPanel(typedBarcode)} />
+          </EmptyState>
+        </ScreenBody>
+      );
+    }
+    return (
+      <ProductSearchResults
+        query={query}
+        noResultsAction={
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('scan.search.addCustom')}
+            onPress={addCustomItem}
+          />
+        }
+        onSelect={(product) => openPanel(product.barcode)}
+      />
+    );
+  }
 
   return (
     <Screen>
@@ -57,15 +72,7 @@ export function SearchScreen({ route }) {
           onSubmitEditing={() => typedBarcode && openPanel(typedBarcode)}
         />
       </Header>
-      {cleanText(query) === '' ? (
-        <RecentScans onSelect={openPanel} />
-      ) : (
-        <ProductSearchResults
-          query={query}
-          noResultsAction={noResultsAction}
-          onSelect={(product) => openPanel(product.barcode)}
-        />
-      )}
+      {renderResults()}
       {barcode !== null && <ProductPanel barcode={barcode} onClose={closePanel} />}
     </Screen>
   );

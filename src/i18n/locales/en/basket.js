@@ -1,6 +1,7 @@
 export const basket = {
   title: 'Compare totals',
   winner: 'Cheapest basket',
+  fullestWinner: 'Cheapest of the fullest baskets',
   allBranches: 'All branches',
   byTotal: 'By total',
   byDistance: 'By distance',
@@ -25,8 +26,9 @@ export const basket = {
     title: 'Split between two branches',
     total: 'Total at both branches',
     saving: 'Saves another {{saving}}',
-    extraItems_one: 'Gets 1 more product, for {{total}} in all',
-    extraItems_other: 'Gets {{count}} more products, for {{total}} in all',
+    extraItems_one: 'Gets 1 more product on your list',
+    extraItems_other: 'Gets {{count}} more products on your list',
+    missing: 'Missing at both branches',
     none: 'At the latest prices, one branch is enough',
   },
   empty: {

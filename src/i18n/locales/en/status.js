@@ -1,5 +1,6 @@
 export const status = {
   pricesFrom: 'Prices from {{date}}',
+  branchPricesFrom: 'Updated {{date}}',
   refresh: 'Refresh',
   offline: 'Offline. Prices are saved on this phone.',
   downloading: 'Downloading prices… {{percent}}',

@@ -1,6 +1,7 @@
 export const basket = {
   title: 'השוואת סלים',
   winner: 'הסל הזול ביותר',
+  fullestWinner: 'הזול מבין הסלים המלאים ביותר',
   allBranches: 'כל הסניפים',
   byTotal: 'לפי מחיר',
   byDistance: 'לפי מרחק',
@@ -10,11 +11,11 @@ export const basket = {
   missingCount_one: 'חסר אחד',
   missingCount_two: '2 חסרים',
   missingCount_other: '{{count}} חסרים',
-  customNotice_one: 'פריט אחד בלי מחיר לא נכלל בסכומים',
-  customNotice_two: 'שני פריטים בלי מחיר לא נכללים בסכומים',
-  customNotice_other: '{{count}} פריטים בלי מחיר לא נכללים בסכומים',
+  customNotice_one: 'פריט אחד ללא מחיר לא נכלל בסכומים',
+  customNotice_two: 'שני פריטים ללא מחיר לא נכללים בסכומים',
+  customNotice_other: '{{count}} פריטים ללא מחיר לא נכללים בסכומים',
   rareItem: {
-    title: 'מוצר אחד נדיר מכריע את ההשוואה',
+    title: 'מוצר נדיר אחד מכריע את ההשוואה',
     message:
       'בלי {{firstName}}, הכי זול בסניף {{branch}}: {{total}}, חיסכון של {{saving}} על שאר הסל.',
   },
@@ -27,9 +28,10 @@ export const basket = {
     title: 'פיצול בין שני סניפים',
     total: 'סך הכול בשני הסניפים',
     saving: 'חיסכון נוסף של {{saving}}',
-    extraItems_one: 'משיגים עוד מוצר אחד, ב־{{total}} לכל הסל',
-    extraItems_two: 'משיגים עוד שני מוצרים, ב־{{total}} לכל הסל',
-    extraItems_other: 'משיגים עוד {{count}} מוצרים, ב־{{total}} לכל הסל',
+    extraItems_one: 'משיגים עוד מוצר אחד מהרשימה',
+    extraItems_two: 'משיגים עוד שני מוצרים מהרשימה',
+    extraItems_other: 'משיגים עוד {{count}} מוצרים מהרשימה',
+    missing: 'חסר בשני הסניפים',
     none: 'במחירים העדכניים מספיק סניף אחד',
   },
   empty: {

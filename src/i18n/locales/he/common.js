@@ -6,7 +6,7 @@ export const common = {
   clear: 'ניקוי',
   continue: 'המשך',
   retry: 'ניסיון נוסף',
-  undo: 'ביטול',
+  undo: 'שחזור',
   quantity: 'כמות',
   increase: 'הגדלת הכמות',
   decrease: 'הקטנת הכמות',
@@ -69,5 +69,5 @@ export const recovery = {
   startupMessage:
     'לא הצלחנו לפתוח את הנתונים השמורים. ודאו שיש מקום פנוי בטלפון ושהאפליקציה מעודכנת.',
   startOver: 'להתחיל מחדש',
-  reloadPrices: 'הורדת המחירים מחדש',
+  reloadPrices: 'טעינת המחירים מחדש',
 };

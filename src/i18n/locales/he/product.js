@@ -20,12 +20,12 @@ export const product = {
     saving: 'חוסכים {{saving}} לעומת הסניף הקרוב',
     savingHere: 'חוסכים {{saving}} לעומת הסניף שלכם',
     nearestIsCheapest: 'הסניף הקרוב הוא גם הכי זול',
-    cheapestHere: 'בסניף שלכם הכי זול',
+    cheapestHere: 'הכי זול בסניף שלכם',
     samePrice: 'אותו מחיר בכל הסניפים',
     onlyBranch: 'נמכר רק בסניף אחד בסביבה',
   },
   currentBranch: {
-    prompt: 'נמצאים בסניף? השוו אליו',
+    prompt: 'נמצאים בסניף? בחרו אותו להשוואה',
     marked: 'אני בסניף {{branch}}',
     tag: 'אתם כאן',
     title: 'באיזה סניף אתם?',
@@ -56,7 +56,7 @@ export const product = {
     title: 'לא נמכר בטווח {{radius}}',
     message: 'אולי אפשר למצוא אותו קצת יותר רחוק.',
     nearest: 'הסניף הקרוב שמוכר אותו הוא {{branch}}, במרחק {{distance}}.',
-    disabledChain: 'המוצר נמכר בסביבה רק ברשתות שכיביתם.',
+    disabledChain: 'המוצר נמכר בסביבה רק ברשתות שלא בחרתם.',
   },
   noResults: {
     title: 'לא מצאנו מוצר כזה',

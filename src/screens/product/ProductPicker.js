@@ -7,7 +7,7 @@ import { PriceStatus } from '../../components/PriceStatus.js';
 import { Sheet, SheetBody, SheetTextInput } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
-import { SearchResultRow } from '../product/ProductRow.js';
+import { SearchResultRow } from './ProductRow.js';
 
 const RESULT_COUNT = 25;
 const SNAP_POINTS = ['100%'];

@@ -5,6 +5,7 @@ import { createSearchTerms } from './searchTerms.js';
 import { flushSnapshotFile } from './snapshotFile.js';
 
 // Rows cross to SQLite as one JSON array per statement, which is far faster than binding each.
+// `jsonb_each` (SQLite 3.51) parses a row once, where `json_each` parses it again for each column.
 const ROWS_PER_STATEMENT = 1000;
 
 /** A flush per statement would be slow, and a single one at the end would be long. */
@@ -13,7 +14,7 @@ const STATEMENTS_PER_FLUSH = 40;
 function createInsert(table, columns, rows) {
   const values = columns.map((_, index) => `value ->> ${index}`);
   return [
-    `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+    `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM jsonb_each(?)`,
     [JSON.stringify(rows)],
   ];
 }

@@ -51,6 +51,10 @@ export function parseFeedXml(xml, fileName = '') {
   if (type === null) {
     throw new FeedError(`unknown dialect: no known row element in ${path}`);
   }
+  // Row fields outside a known row element would otherwise pass as a valid file without rows.
+  if (rowCount === 0 && (header.itemCode || header.promotionId)) {
+    throw new FeedError(`unknown dialect: rows in an unknown element, near ${path}`);
+  }
   if (rowCount > 0 && records.length === 0 && !hasKnownFields) {
     throw new FeedError(`unknown dialect: the ${type} rows lack their required fields`);
   }

@@ -53,6 +53,8 @@ describe('containers and encodings', () => {
     ['truncated or corrupt gzip', gzipSync(MILK_XML).subarray(0, 40)],
     ['truncated or corrupt ZIP', Buffer.from('PK\x03\x04 cut')],
     ['an HTML page', '<!DOCTYPE html><html><body>Login</body></html>'],
+    ['an HTML page', '<!-- login -->\n<html><body><br></body></html>'],
+    ['unknown dialect', formatXml({ Root: { Items: '', Goods: { Good: MILK } } })],
     ['malformed XML', MILK_XML.replace('</Items>', '')],
     ['empty file', ''],
     ['unknown dialect', formatXml({ Root: { Goods: { Good: MILK } } })],

@@ -5,11 +5,32 @@ import { memoize } from './memoize.js';
 const PUBLIC_CLUB_PATTERN = /^0+(?![\d.])/;
 const DAYS_PER_WEEK = 7;
 
+const WHOLE_DAY_HOUR_PATTERN = /^(00:0[01]|23:59)/;
+
 const parseStart = memoize((text) => formatIsoTime(parseIsraelTime(...text.split('|'))));
 const parseEnd = memoize((text) => formatIsoTime(parseIsraelEndTime(...text.split('|'))));
 
 function joinDateAndHour(date = '', hour = '00:00') {
   return `${date}|${hour}`;
+}
+
+/** True for an hour field that neither bounds the whole day nor repeats the time in its date. */
+function isDailyHour(hour, dateTime = '') {
+  return (
+    hour !== undefined &&
+    !WHOLE_DAY_HOUR_PATTERN.test(hour) &&
+    dateTime.includes('T') &&
+    !dateTime.includes(`T${hour.slice(0, 5)}`)
+  );
+}
+
+/** True when a promotion runs only on some days of the week or in some hours of the day. */
+function hasSchedule(row) {
+  return (
+    (row.days !== undefined && row.days.split(',').length < DAYS_PER_WEEK) ||
+    isDailyHour(row.startHour, row.startDate) ||
+    isDailyHour(row.endHour, row.endDate)
+  );
 }
 
 /**
@@ -115,7 +136,7 @@ export function createPromotionRecord(row) {
     isActive: row.isActive === undefined || parseFlag(row.isActive),
     isClubOnly: (row.clubIds ?? '0').split('\n').some((id) => !PUBLIC_CLUB_PATTERN.test(id)),
     isCoupon: parseFlag(row.isCoupon),
-    hasSchedule: row.days !== undefined && row.days.split(',').length < DAYS_PER_WEEK,
+    hasSchedule: hasSchedule(row),
     redemptionLimit: parseNumber(row.redemptionLimit) || null,
     groups: createGroups(row, layout),
   };

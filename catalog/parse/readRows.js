@@ -8,7 +8,7 @@ import {
 } from './dialects.js';
 import { FeedError } from './feedError.js';
 
-const HTML_PATTERN = /^\s*(<\?xml[^>]*>\s*)?<(!doctype html|html|head|body)\b/i;
+const HTML_PATTERN = /^\s*(<(\?xml|!--)[^>]*>\s*)*<(!doctype html|html|head|body)\b/i;
 
 const UNUSED_ELEMENT_PATTERN = new RegExp(
   `<(${UNUSED_ELEMENT_NAMES.join('|')})>[^<&\\n]*</\\1>`,

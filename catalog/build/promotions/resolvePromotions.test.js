@@ -310,12 +310,27 @@ describe('promotions that change no price', () => {
     ['a price above the regular price', formatGrouped('', createTerms(3, 1, 19.9))],
     ['an offer for some days of the week', formatGrouped('', discount, { PromotionDays: '5,6' })],
     ['an offer for some hours', formatGrouped('מאפים בשעות הערב', discount)],
+    [
+      'an offer with a daily start hour',
+      formatGrouped('', discount, {
+        PromotionStartDateTime: '2026-10-01T00:00:00',
+        PromotionStartHour: '19:00',
+      }),
+    ],
     ['an expired offer', formatGrouped('', discount, { PromotionEndDate: '2026-10-20' })],
     ['a future offer', formatGrouped('', discount, { PromotionStartDate: '2026-10-22' })],
     ['an inactive offer', formatGrouped('', discount, { AdditionalIsActive: 0 })],
   ])('%s', (_, xml) => {
     expect(resolve(xml, perUnit(1490))).toEqual([]);
   });
+});
+
+test('an end hour that repeats the end time is not a daily window', () => {
+  const xml = formatGrouped('', createTerms(3, 1, 9.9), {
+    PromotionEndDateTime: '2026-11-01T02:59:00',
+    PromotionEndHour: '02:59:00.000',
+  });
+  expectPromotion(xml, perUnit(1490), { bundlePrice: 990 });
 });
 
 test('a promotion carries the end of its last day', () => {

@@ -6,6 +6,7 @@ import {
   formatPriceFeed,
   formatPromotionFeed,
   formatStoresFeed,
+  formatXml,
 } from '../../dev/testing/feedFixtures.js';
 import { buildCatalog } from './buildCatalog.js';
 import { openBuiltCatalog } from './builtCatalog.js';
@@ -55,7 +56,7 @@ const FEED_FILES = {
     ],
   }),
   [`Stores${SHUFERSAL}-202610200500.xml`]: formatStoresFeed(
-    { 1: [createStore(1)], 5: [createStore(2)] },
+    { 1: [createStore(1), createStore(3)], 5: [createStore(2)] },
     SHUFERSAL,
   ),
   ...createPriceFile({ storeNumber: 1, day: 19 }, [createSauce(12), createCoffee(20)]),
@@ -94,8 +95,27 @@ const FEED_FILES = {
   }),
   [`PromoFull${RAMI_LEVY}-1-202610190600.xml`]: formatPromotionFeed([createDiscount('0007', 8)]),
   [`Promo${RAMI_LEVY}-1-202610200600.xml`]: formatPromotionFeed([createDiscount('7', 9)]),
-  ...createPriceFile({ feedId: SHUFERSAL, storeNumber: 1 }, [createSauce(12, `0${SAUCE}`)]),
+  ...createPriceFile({ feedId: SHUFERSAL, storeNumber: 1 }, [
+    createSauce(12, `0${SAUCE}`),
+    { ItemCode: 8, ItemName: 'מסירה אישית', ItemPrice: 0.1 },
+  ]),
   ...createPriceFile({ feedId: SHUFERSAL, storeNumber: 2 }),
+  ...createPriceFile({ feedId: SHUFERSAL, storeNumber: 3 }, [createSauce(10), createCoffee(20)]),
+  [`PromoFull${SHUFERSAL}-3-202610200600.xml`]: formatXml({
+    Promos: {
+      ChainID: SHUFERSAL,
+      StoreID: 3,
+      Sales: {
+        Sale: [SAUCE, COFFEE].map((ItemCode) => ({
+          ItemCode,
+          PromotionID: 1,
+          RewardType: 3,
+          MinQty: 1,
+          DiscountedPrice: 8,
+        })),
+      },
+    },
+  }),
   ...createPriceFile({ feedId: '7290172900007', storeNumber: 1 }),
   'download-report.json': JSON.stringify({ failedChainIds: ['victory'] }),
   'overrides.json': JSON.stringify({ 'rami-levy-71': { name: 'הנמל', lat: 32.0975, lng: 34.775 } }),
@@ -136,6 +156,11 @@ describe('prices', () => {
     ]);
   });
 
+  test('rows that share a promotion id each apply to their item', async () => {
+    const offers = await catalog.readOffers('shufersal-3');
+    expect(offers.map(({ promotions }) => promotions[0].bundlePrice)).toEqual([800, 800]);
+  });
+
   test('a barcode with a leading zero is the same product', async () => {
     expect((await findOffer('shufersal-1', SAUCE)).price).toBe(1200);
   });
@@ -144,6 +169,10 @@ describe('prices', () => {
     expect(await catalog.readOffers('rami-levy-2')).toEqual([
       { barcode: COFFEE, price: 2000, promotions: [] },
     ]);
+  });
+
+  test('an entry at a nominal price is dropped', async () => {
+    expect(await findOffer('shufersal-1', 'shufersal:8')).toBeUndefined();
   });
 
   test('dropped rows are counted by cause', () => {

@@ -1,8 +1,8 @@
 import { groupBy } from '../../../core/pack/collections.js';
 import { computeMedianPrice } from '../collections.js';
 
-/** Outside these amounts in agorot, a price is a placeholder. */
-const MIN_PRICE = 10;
+/** Outside these amounts in agorot, a price is a placeholder or a till entry. */
+const MIN_PRICE = 50;
 const MAX_PRICE = 999_800;
 
 /** Convenience stores charge up to about 2.5 times the median; a case price is 4 times or more. */

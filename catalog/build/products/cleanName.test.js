@@ -31,6 +31,8 @@ test('a cleaned name has single spaces and no padding', () => {
 
 test.each([
   'פיקדון שישייה',
+  'החזרת פיקדון 1.20',
+  'אריזת פקדון',
   'דמי משלוח',
   'משלוח',
   'קופון 15 שח הנחה',

@@ -74,6 +74,28 @@ describe('unit size', () => {
       [{ unitSize: '200 g' }, { unitSize: '200 g' }, { unitSize: '50 g' }],
       '200 g',
     ],
+    ['a protein content is not a size', [{ name: 'דנונה פרו 20 גרם', unitSize: '20 g' }], null],
+    [
+      'a protein content gives way to the field',
+      [{ name: 'משקה 42 גרם חלבון', unitSize: '350 ml' }],
+      '350 ml',
+    ],
+    ['a protein bar keeps its weight', [{ name: 'חטיף 20 גרם חלבון 60 גרם' }], '60 g'],
+    ['a capacity is not a size', [{ name: 'סיר אלומיניום 5.3 ליטר', medianPrice: 9900 }], null],
+    ['syrup is not a pot', [{ name: 'סירופ פטל 750 מ"ל' }], '750 ml'],
+    [
+      'a size too large for the price gives none',
+      [{ name: 'דוריטוס', unitSize: '8 kg', medianPrice: 390 }],
+      null,
+    ],
+    [
+      'a name far from the majority gives none',
+      [
+        { name: 'שמן זרעי ענבים 12 ליטר', unitSize: '1.2 l', medianPrice: 2990 },
+        { name: 'שמן', unitSize: '1.2 l', medianPrice: 2990 },
+      ],
+      null,
+    ],
     ['a tie gives none', [{ unitSize: '200 g' }, { unitSize: '50 g' }], null],
     ['a weight range is not a size', [{ name: 'חיתולים 9-14 ק"ג' }], null],
     ['a multipack is ambiguous', [{ name: 'שישיית בירה 330 מ"ל', unitSize: '330 ml' }], null],

@@ -6,10 +6,10 @@ import {
   createBranches,
   createOffer,
   createOffers,
-  HOUR_MS,
 } from '../dev/testing/basketFixtures.js';
 import { NOW } from '../dev/testing/catalogFixtures.js';
 import { findCheapestBranch, getLinePrice, priceBasket } from './basket.js';
+import { HOUR_MS } from './time.js';
 
 const getCheapestId = (rows) => findCheapestBranch(createBasket(rows))?.branch.id;
 

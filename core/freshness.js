@@ -1,4 +1,5 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from './time.js';
+
 const MAX_SYNC_AGE_MS = 24 * HOUR_MS;
 const MAX_SNAPSHOT_AGE_MS = 48 * HOUR_MS;
 const MAX_BRANCH_PRICE_AGE_MS = 72 * HOUR_MS;

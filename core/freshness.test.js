@@ -1,6 +1,6 @@
-import { HOUR_MS } from '../dev/testing/basketFixtures.js';
 import { NOW } from '../dev/testing/catalogFixtures.js';
 import { getStaleDate, hasOldPrices } from './freshness.js';
+import { HOUR_MS } from './time.js';
 
 const getTimeAgo = (hours) =>
   hours === null ? null : new Date(NOW - hours * HOUR_MS).toISOString();

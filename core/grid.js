@@ -1,5 +1,4 @@
-import { getBoundsOfDistance } from 'geolib';
-import { getDistanceMeters } from './geo.js';
+import { getCircleBounds, getDistanceMeters } from './geo.js';
 
 // Requests are computed from an area, never from the position. An area is a circle around the
 // centre of a grid cell, wide enough for a shopper anywhere in that cell.
@@ -43,11 +42,5 @@ export function coversLocation(area, location) {
 
 /** Returns the bounding box of `area`. */
 export function getAreaBounds(area) {
-  const [southWest, northEast] = getBoundsOfDistance(area, area.radiusMeters);
-  return {
-    south: southWest.latitude,
-    west: southWest.longitude,
-    north: northEast.latitude,
-    east: northEast.longitude,
-  };
+  return getCircleBounds(area, area.radiusMeters);
 }

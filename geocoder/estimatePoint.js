@@ -1,4 +1,4 @@
-import { findMinimum } from '../core/localities/findMinimum.js';
+import { findMinimum } from '../core/findMinimum.js';
 import { getPointDistance, interpolatePoint } from '../core/localities/plane.js';
 import { estimateOffset } from './estimateOffset.js';
 

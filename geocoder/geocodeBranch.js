@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../core/geo.js';
 import { normalizeName } from '../core/localities/tokenizeAddress.js';
-import { findMinimum } from '../core/localities/findMinimum.js';
+import { findMinimum } from '../core/findMinimum.js';
 import { matchBranchText, parseBranchText } from './branchText.js';
 import { findCorrectedLocality } from './geocodeBranchByName.js';
 import { inferBranchLocality } from './inferBranchLocality.js';

@@ -1,4 +1,4 @@
-import { findMinimum } from '../core/localities/findMinimum.js';
+import { findMinimum } from '../core/findMinimum.js';
 import { matchBranchText } from './branchText.js';
 import { findLocalityMentions } from './localityMentions.js';
 import { findMeetingPoint, isLocated } from './locateMatches.js';

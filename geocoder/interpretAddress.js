@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { findMinimum } from '../core/localities/findMinimum.js';
+import { findMinimum } from '../core/findMinimum.js';
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
 import { isForeignPlace } from './foreignPlaces.js';
 import { matchFeatures } from './matchFeatures.js';

@@ -1,4 +1,4 @@
-import { findMinimum } from '../core/localities/findMinimum.js';
+import { findMinimum } from '../core/findMinimum.js';
 import { getPointDistance, unprojectPoint } from '../core/localities/plane.js';
 import { estimateHousePoint, findCentralPoint, findNearestPoint } from './estimatePoint.js';
 import { isHouseNumber } from './parseAddress.js';

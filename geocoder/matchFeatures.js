@@ -1,4 +1,4 @@
-import { findMinimum } from '../core/localities/findMinimum.js';
+import { findMinimum } from '../core/findMinimum.js';
 import { isExactMatch, NAME_COSTS } from './nameEntries.js';
 import {
   canBeMisspelled,

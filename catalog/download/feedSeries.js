@@ -1,10 +1,11 @@
+import { DAY_MS } from '../../core/time.js';
 import { parseFeedFileName } from '../feedFileName.js';
-import { DAY_MS, parseIsraelTime } from '../parse/israelTime.js';
+import { parseIsraelTime } from '../parse/israelTime.js';
 
 // A series is the successive files of one kind for one branch, or a chain's Stores files.
 
 /** Price and promotion files older than this are neither downloaded nor kept. */
-export const RETENTION_DAYS = 30;
+const RETENTION_DAYS = 30;
 
 // A listed name becomes a path, so it may not contain a separator.
 const SAFE_NAME_PATTERN = /^[\w.-]{1,200}$/;

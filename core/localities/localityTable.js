@@ -1,5 +1,5 @@
 import { LOCALITIES_JSON } from './localities.generated.js';
-import { findMinimum } from './findMinimum.js';
+import { findMinimum } from '../findMinimum.js';
 import { getPointDistance, projectPosition } from './plane.js';
 
 /** The unit of the anchor offsets in the generated table. */

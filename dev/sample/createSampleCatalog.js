@@ -1,13 +1,14 @@
 import { CHAINS } from '../../catalog/chains.js';
-import { DAY_MS, parseIsraelEndTime } from '../../catalog/parse/israelTime.js';
+import { parseIsraelEndTime } from '../../catalog/parse/israelTime.js';
 import { createInternalBarcode } from '../../core/barcode.js';
+import { HOUR_MS, DAY_MS } from '../../core/time.js';
 import { createRandom } from './random.js';
 import { PROMOTION_KINDS, createSamplePromotion } from './samplePromotions.js';
 import { LOOSE_PRODUCTS, PACKAGED_PRODUCTS, SAMPLE_BRANCHES } from './sampleRecords.js';
 import { roundToShelfPrice } from './shelfPrice.js';
 
 const SEED = 'sample';
-const FRESH_AGE_MS = 2 * 60 * 60 * 1000;
+const FRESH_AGE_MS = 2 * HOUR_MS;
 const STALE_AGE_MS = 5 * DAY_MS;
 const PROMOTED_SHARE = 0.2;
 const SMALL_BRANCH_MARKUP = 1.08;

@@ -1,8 +1,8 @@
 import { TZDate } from '@date-fns/tz';
-import { DAY_MS } from '../../catalog/parse/israelTime.js';
 import { memoize } from '../../catalog/parse/memoize.js';
 import { isGtin } from '../../core/barcode.js';
 import { formatShekels } from '../../core/money.js';
+import { ISRAEL_TIME_ZONE, DAY_MS } from '../../core/time.js';
 import { computeUnitPrice, parseUnitSize } from '../../core/unitSize.js';
 
 // Writes the layout that the chains have published since 2026.
@@ -22,7 +22,7 @@ const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
 /** Returns `YYYY-MM-DDThh:mm:ss` in Israel time for an ISO datetime. */
 export const formatLocalTime = memoize((isoTime) =>
-  new TZDate(isoTime, 'Asia/Jerusalem').toISOString().slice(0, 19),
+  new TZDate(isoTime, ISRAEL_TIME_ZONE).toISOString().slice(0, 19),
 );
 
 export const padId = (number) => String(number).padStart(3, '0');

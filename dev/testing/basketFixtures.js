@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { priceBasket } from '../../core/basket.js';
 import { createPromotion } from '../../core/promotion.js';
+import { HOUR_MS } from '../../core/time.js';
 import { AS_OF, NOW } from './catalogFixtures.js';
-
-export const HOUR_MS = 60 * 60 * 1000;
 
 /** Returns `count` branches with ids `b0`, `b1` and so on, nearest first, in `chainCount` chains. */
 export function createBranches(count, chainCount = count) {

@@ -1,8 +1,10 @@
 import { createPromotion } from '../../core/promotion.js';
+import { DAY_MS } from '../../core/time.js';
+
+export { DAY_MS };
 
 export const AS_OF = '2027-01-10T04:00:00.000Z';
 export const NOW = Date.parse(AS_OF);
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const TEL_AVIV = { lat: 32.08, lng: 34.78, radiusKm: 5 };
 export const HAIFA = { lat: 32.8, lng: 35.0, radiusKm: 5 };

@@ -1,9 +1,7 @@
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-
-const HOUR_MS = 60 * 60 * 1000;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from '../../core/time.js';
 
 // Firestore sustains about one write a second to a document, so the busiest counter is sharded.
 const GLOBAL_SHARD_COUNT = 8;

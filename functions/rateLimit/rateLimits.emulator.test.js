@@ -1,11 +1,11 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { HOUR_MS } from '../../core/time.js';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulators/projectId.js';
 import { callFunction, waitForLog } from '../../dev/emulators/testHelpers.js';
 import { createRateLimiter } from './createRateLimiter.js';
 import { RATE_LIMITS } from './rateLimits.js';
 
-const HOUR_MS = 60 * 60 * 1000;
 const EXHAUSTED_CLIENT = '203.0.113.50';
 
 const app = initializeApp({ projectId: EMULATOR_PROJECT_ID });

@@ -1,4 +1,4 @@
-import { findMinimum } from '../../core/localities/findMinimum.js';
+import { findMinimum } from '../../core/findMinimum.js';
 import { getPointDistance, projectPosition } from '../../core/localities/plane.js';
 
 const CENTRAL_STOP_NAME = /בנק|דואר|מועצה|עירי|מרכז מסחרי|קניון|שוק|קופת חולים|(?:^| )מרכז$/;

@@ -1,5 +1,5 @@
 import { createNameKey } from '../../core/localities/tokenizeAddress.js';
-import { findMinimum } from '../../core/localities/findMinimum.js';
+import { findMinimum } from '../../core/findMinimum.js';
 import { cleanText } from '../../core/text.js';
 import { groupBy } from '../../core/pack/collections.js';
 import { isLatin } from '../vocabulary.js';

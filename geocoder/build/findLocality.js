@@ -1,5 +1,5 @@
 import { getBounds, isPointInPolygon } from 'geolib';
-import { findMinimum } from '../../core/localities/findMinimum.js';
+import { findMinimum } from '../../core/findMinimum.js';
 import { projectPosition } from '../../core/localities/plane.js';
 import { normalizeName } from '../../core/localities/tokenizeAddress.js';
 import { createLocalityEntries } from '../nameEntries.js';

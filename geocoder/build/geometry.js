@@ -1,4 +1,4 @@
-import { findMinimum } from '../../core/localities/findMinimum.js';
+import { findMinimum } from '../../core/findMinimum.js';
 import { getPointDistance, projectPosition } from '../../core/localities/plane.js';
 import { groupBy } from '../../core/pack/collections.js';
 import { findCentralPoint } from '../estimatePoint.js';

@@ -1,4 +1,4 @@
-import { findMinimum } from '../../core/localities/findMinimum.js';
+import { findMinimum } from '../../core/findMinimum.js';
 import { projectPosition } from '../../core/localities/plane.js';
 import { createFeatureEntries, NAME_COSTS } from '../nameEntries.js';
 import { createNameIndex } from '../nameIndex.js';

@@ -1,4 +1,4 @@
-import { findMinimum } from '../../core/localities/findMinimum.js';
+import { findMinimum } from '../../core/findMinimum.js';
 import { getPointDistance } from '../../core/localities/plane.js';
 
 /** Returns each point's distance from `root` along the minimum spanning tree of `points`. */

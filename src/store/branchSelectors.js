@@ -1,12 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isBranchInRange, measureBranches } from '../../core/geo.js';
+import { HOUR_MS } from '../../core/time.js';
 import { selectSnapshot } from './catalogSlice.js';
 import { selectNow } from './deviceSlice.js';
 import { selectLocation } from './locationSlice.js';
 import { selectDisabledChainIds } from './settingsSlice.js';
 
 /** "I'm at this branch" lasts for one shopping trip. */
-const CURRENT_BRANCH_DURATION_MS = 3 * 60 * 60 * 1000;
+const CURRENT_BRANCH_DURATION_MS = 3 * HOUR_MS;
 const NO_CHAINS = [];
 
 export const selectChains = (state) => selectSnapshot(state)?.chains ?? NO_CHAINS;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../core/time.js';
 import { HAIFA, TEL_AVIV } from '../../dev/testing/catalogFixtures.js';
 import { holdRequests } from '../../dev/testing/catalogHarness.js';
 import {
@@ -196,6 +197,6 @@ test('the current branch is forgotten after three hours', async () => {
   const app = await openSyncedApp();
   app.dispatch(markCurrentBranch('beta-1'));
   expect(app.select(selectCurrentBranch).id).toBe('beta-1');
-  app.dispatch(setNow(app.select(selectNow) + 3 * 60 * 60 * 1000));
+  app.dispatch(setNow(app.select(selectNow) + 3 * HOUR_MS));
   expect(app.select(selectCurrentBranch)).toBeNull();
 });

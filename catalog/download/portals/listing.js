@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { ISRAEL_TIME_ZONE } from '../../../core/time.js';
 import { resolveLink } from '../sendRequest.js';
 
 const MAX_PAGE_COUNT = 2000;
@@ -20,7 +21,7 @@ export function createRemoteFile(http, name, url) {
  */
 export function getRecentDates(now) {
   return [0, 1].map((dayCount) => {
-    const date = new TZDate(now, 'Asia/Jerusalem');
+    const date = new TZDate(now, ISRAEL_TIME_ZONE);
     date.setDate(date.getDate() - dayCount);
     const [year, month, day] = date.toISOString().slice(0, 10).split('-');
     return { year, month, day };

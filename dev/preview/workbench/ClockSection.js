@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { HOUR_MS } from '../../../core/time.js';
 import { Section } from './fields.js';
 
-const HOUR_MS = 3_600_000;
 const STEPS = [
   ['+1 hour', HOUR_MS],
   ['+30 hours', 30 * HOUR_MS],

@@ -1,3 +1,4 @@
+import { ISRAEL_TIME_ZONE } from '../../../core/time.js';
 import { createAppDriver } from './createAppDriver.js';
 
 const ACTION_TIMEOUT_MS = 15_000;
@@ -62,7 +63,7 @@ export async function openPhone({
     deviceScaleFactor: 2,
     hasTouch: true,
     reducedMotion: 'reduce',
-    timezoneId: 'Asia/Jerusalem',
+    timezoneId: ISRAEL_TIME_ZONE,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await context.addInitScript(disableReactTracing);

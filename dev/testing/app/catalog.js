@@ -1,7 +1,5 @@
 import { createBuiltCatalog } from '../catalogFixtures.js';
 
-export const HOUR_MS = 60 * 60 * 1000;
-
 /** Noon in Israel on 10 January. */
 export const START_TIME = Date.parse('2027-01-10T10:00:00Z');
 

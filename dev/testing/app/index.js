@@ -1,3 +1,4 @@
+export { HOUR_MS } from '../../../core/time.js';
 export * from './actions.js';
 export * from './catalog.js';
 export * from './queries.js';

@@ -1,8 +1,9 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMapView, { Circle } from 'react-native-maps';
+import { getCircleBounds } from '../../../core/geo.js';
 import { MapMarker } from './MapMarker.js';
-import { convertBoundsToRegion, convertRegionToBounds, getCircleBounds } from './region.js';
+import { convertBoundsToRegion, convertRegionToBounds } from './region.js';
 
 const INITIAL_REGION_SCALE = 1.1;
 const FIT_REGION_SCALE = 1.6;

@@ -1,16 +1,3 @@
-import { getBoundsOfDistance } from 'geolib';
-
-/** Returns the `{ west, south, east, north }` box around a circle. */
-export function getCircleBounds(center, radiusMeters) {
-  const [southWest, northEast] = getBoundsOfDistance(center, radiusMeters);
-  return {
-    west: southWest.longitude,
-    south: southWest.latitude,
-    east: northEast.longitude,
-    north: northEast.latitude,
-  };
-}
-
 /** Returns the react-native-maps region that shows `bounds`, enlarged by the factor `scale`. */
 export function convertBoundsToRegion({ west, south, east, north }, scale) {
   return {

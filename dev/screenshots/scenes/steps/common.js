@@ -1,4 +1,6 @@
-export const STALE_AND_OFFLINE = { elapsedMs: 30 * 60 * 60 * 1000, device: { isOnline: false } };
+import { HOUR_MS } from '../../../../core/time.js';
+
+export const STALE_AND_OFFLINE = { elapsedMs: 30 * HOUR_MS, device: { isOnline: false } };
 
 const WEEKLY_LIST = [
   '2 חלב',

@@ -87,6 +87,9 @@ const useStyles = createStyles((colors) => ({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.inverseSurface,
+    // The border sets the toast off from the camera picture.
+    borderColor: colors.outline,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radii.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },

@@ -13,7 +13,7 @@ export const branch = {
   distance: '{{distance}} away',
   approximate: 'approximate on the map',
   updatedAt: 'Prices updated {{time}}',
-  productCount: 'Products in stock: {{productCount}}',
+  productCount: 'Products listed: {{productCount}}',
   here: 'I’m at this branch',
   navigate: 'Navigate',
   navigationFailed: 'We couldn’t open a maps app',

@@ -11,9 +11,9 @@ export const basket = {
   missingCount_one: 'חסר אחד',
   missingCount_two: '2 חסרים',
   missingCount_other: '{{count}} חסרים',
-  customNotice_one: 'פריט אחד ללא מחיר לא נכלל בסכומים',
-  customNotice_two: 'שני פריטים ללא מחיר לא נכללים בסכומים',
-  customNotice_other: '{{count}} פריטים ללא מחיר לא נכללים בסכומים',
+  customNotice_one: 'פריט אחד ללא מחיר לא נכלל',
+  customNotice_two: 'שני פריטים ללא מחיר לא נכללים',
+  customNotice_other: '{{count}} פריטים ללא מחיר לא נכללים',
   rareItem: {
     title: 'מוצר נדיר אחד מכריע את ההשוואה',
     message:

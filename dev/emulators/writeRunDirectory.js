@@ -1,18 +1,16 @@
 import { mkdir, readFile, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { buildFunctions } from '../../functions/buildFunctions.js';
+import { PROJECT_ROOT } from '../paths.js';
 import { EMULATOR_HOST } from './allocatePorts.js';
-
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 async function createFirebaseConfig(ports) {
   const { firestore, functions } = JSON.parse(
-    await readFile(path.join(PROJECT_DIRECTORY, 'firebase.json'), 'utf8'),
+    await readFile(path.join(PROJECT_ROOT, 'firebase.json'), 'utf8'),
   );
   const getAddress = (name) => ({ host: EMULATOR_HOST, port: ports[name] });
   return {
-    firestore: { rules: path.join(PROJECT_DIRECTORY, firestore.rules) },
+    firestore: { rules: path.join(PROJECT_ROOT, firestore.rules) },
     functions: { source: 'functions', runtime: functions.runtime },
     emulators: {
       firestore: { ...getAddress('firestore'), websocketPort: ports.websocket },
@@ -33,10 +31,7 @@ export async function writeRunDirectory({ runDirectory, ports, modelBaseUrl, mod
 
   await writeRunFile('firebase.json', JSON.stringify(await createFirebaseConfig(ports)));
   await buildFunctions(path.join(runDirectory, 'functions'));
-  await symlink(
-    path.join(PROJECT_DIRECTORY, 'node_modules'),
-    path.join(runDirectory, 'node_modules'),
-  );
+  await symlink(path.join(PROJECT_ROOT, 'node_modules'), path.join(runDirectory, 'node_modules'));
   await writeRunFile('functions/.env.local', `MODEL_BASE_URL=${modelBaseUrl}\nMODEL_NAME=stub\n`);
   // The emulator asks Secret Manager for any secret that is missing or empty here.
   await writeRunFile('functions/.secret.local', `MODEL_API_KEY="${modelApiKey}"\n`);

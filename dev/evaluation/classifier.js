@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import { Option, program } from 'commander';
 import { classifyItem } from '../../core/classifier/classifyItem.js';
+import { getPercent } from '../statistics.js';
 
 const TEST_SPLIT_MODULUS = 3;
 
@@ -25,10 +26,6 @@ function getSplit(name) {
 function evaluateRow({ name, category, accepted = [category], language = 'all' }) {
   const answer = classifyItem(name);
   return { name, accepted, language, ...answer, isCorrect: accepted.includes(answer.category) };
-}
-
-function getPercent(results, isCounted) {
-  return Number(((100 * results.filter(isCounted).length) / results.length).toFixed(1));
 }
 
 function summarizeResults(results) {

@@ -5,7 +5,8 @@ import { isPhysicalStore } from '../../catalog/build/branches/storeText.js';
 import { parseFeedFile } from '../../catalog/parse/parseFeed.js';
 import { getDistanceMeters } from '../../core/geo.js';
 import { loadGeocoder } from '../../geocoder/index.js';
-import { getPercent, NEAR_DISTANCE_METERS, summarizeErrors } from './geocoderErrors.js';
+import { getPercent } from '../statistics.js';
+import { NEAR_DISTANCE_METERS, summarizeErrors } from './geocoderErrors.js';
 
 const SAME_AREA_DISTANCE_METERS = 3000;
 const SPLIT_REMAINDERS = { all: [0, 1], development: [0], test: [1] };

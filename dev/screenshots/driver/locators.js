@@ -1,5 +1,4 @@
-// The app wraps text in invisible direction marks, which a scene should not have to repeat.
-const BIDI_MARK = '[\\u200e\\u200f\\u2066-\\u2069]';
+import { BIDI_MARK, escapeRegExp } from '../../testing/textPatterns.js';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link', 'menuitem'];
 
@@ -13,7 +12,7 @@ function createNamePattern(name) {
     return name;
   }
   const characters = [...name.replace(new RegExp(BIDI_MARK, 'g'), '')].map((character) =>
-    /\s/.test(character) ? '\\s+' : character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&'),
+    /\s/.test(character) ? '\\s+' : escapeRegExp(character),
   );
   return new RegExp(['^\\s*', ...characters, '\\s*$'].join(`${BIDI_MARK}*`));
 }

@@ -1,8 +1,5 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
-
-const BIDI_MARK = '[\\u200e\\u200f\\u2066-\\u2069]';
-
-const escapeRegExp = (text) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+import { BIDI_MARK, escapeRegExp } from '../textPatterns.js';
 
 /** Matches exactly `text`, with any of the invisible direction marks that the app inserts. */
 export function matchText(text) {

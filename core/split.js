@@ -38,7 +38,9 @@ function groupByChain(branches, costs) {
   branches.forEach(({ chainId }, index) => {
     const group = groupsByChainId.get(chainId) ?? { indexes: [], lowestCosts: costs[index] };
     group.indexes.push(index);
-    group.lowestCosts = group.lowestCosts.map((cost, line) => Math.min(cost, costs[index][line]));
+    group.lowestCosts = group.lowestCosts.map((cost, lineIndex) =>
+      Math.min(cost, costs[index][lineIndex]),
+    );
     groupsByChainId.set(chainId, group);
   });
   return [...groupsByChainId.values()];

@@ -9,7 +9,7 @@ const BASE_SPREAD_METERS = 70;
 const RELATIVE_SPREAD = 0.3;
 const CANDIDATE_COUNT = 60;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 const getRange = (values) => (values.length > 0 ? Math.max(...values) - Math.min(...values) : 0);
 
@@ -34,7 +34,7 @@ function getStepLogDensity(from, to, metersPerNumber) {
 
 function getSequenceLogDensity(houses, metersPerNumber) {
   const streetStart = { number: 0, offset: 0 };
-  return sum(
+  return sumValues(
     houses.map((house, index) =>
       getStepLogDensity(houses[index - 1] ?? streetStart, house, metersPerNumber),
     ),
@@ -47,11 +47,13 @@ function getLogDensity(houses, metersPerNumber) {
   const oddHouses = sortedHouses.filter((house) => house.number % 2 === 1);
   const evenHouses = sortedHouses.filter((house) => house.number % 2 === 0);
   const sequences = [sortedHouses, oddHouses, evenHouses];
-  return sum(sequences.map((sequence) => getSequenceLogDensity(sequence, metersPerNumber))) / 2;
+  return (
+    sumValues(sequences.map((sequence) => getSequenceLogDensity(sequence, metersPerNumber))) / 2
+  );
 }
 
 function findWeightedMedian(values, weights) {
-  let remainingWeight = sum(weights) / 2;
+  let remainingWeight = sumValues(weights) / 2;
   return values.find((value, index) => (remainingWeight -= weights[index]) <= 0);
 }
 

@@ -72,7 +72,7 @@ export function getTransliterationCost(latinName, hebrewName) {
   }
   const latin = latinName.replaceAll(' ', '');
   const hebrew = hebrewName.replaceAll(' ', '');
-  // costs[latinIndex] is the cost of aligning the Hebrew letters so far with that many Latin ones.
+  // costs[index] is the cost of aligning the Hebrew letters so far with that many Latin ones.
   let costs = [0, ...Array(latin.length).fill(Infinity)];
   for (let hebrewIndex = 0; ; hebrewIndex++) {
     for (let index = 0; index < latin.length; index++) {

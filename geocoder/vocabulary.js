@@ -13,7 +13,7 @@ export const STREET_SUFFIXES = createWordSet(`
   strasse`);
 
 /** Words that precede a neighbourhood's name. */
-export const NEIGHBORHOOD_PREFIXES = createWordSet('שכונת בשכונת שכונה שכ ש שיכון שכון');
+const NEIGHBORHOOD_PREFIXES = createWordSet('שכונת בשכונת שכונה שכ ש שיכון שכון');
 
 /** Words that precede a locality's name. */
 export const LOCALITY_PREFIXES = createWordSet(`

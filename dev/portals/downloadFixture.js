@@ -7,7 +7,7 @@ import { CERBERUS_USERNAME } from './cerberus.js';
 import { startPortal } from './startPortal.js';
 
 export const FEED_ID = '7290000000010';
-export const TODAY = '20270110';
+const TODAY = '20270110';
 export const YESTERDAY = '20270109';
 const NOW = Date.parse('2027-01-10T15:00:00+02:00');
 

@@ -1,15 +1,15 @@
 import { createFileResponse, createHtmlResponse, createJsonResponse } from './responses.js';
 
-const BINA_KINDS = [null, 'stores', 'price', 'promo', 'pricefull', 'promofull'];
+const BINA_CATEGORIES = [null, 'stores', 'price', 'promo', 'pricefull', 'promofull'];
 const BINA_MAX_ROW_COUNT = 1000;
 
 export function createBinaHandler() {
   return ({ origin, path, query, files }) => {
     if (path === '/MainIO_Hok.aspx') {
-      const kind = BINA_KINDS[query.get('WFileType')];
+      const category = BINA_CATEGORIES[query.get('WFileType')];
       const storeNumber = Number(query.get('WStore'));
       const rows = files
-        .filter((file) => kind === null || file.kind === kind)
+        .filter((file) => category === null || file.category === category)
         .filter((file) => storeNumber === 0 || file.storeNumber === storeNumber)
         .slice(0, BINA_MAX_ROW_COUNT);
       return createJsonResponse(rows.map(({ name }) => ({ FileNm: name })));
@@ -31,7 +31,9 @@ export function createLaibcatalogHandler({ feedId }) {
       return createFileResponse(files, path.replace(`/webapi/${feedId}/`, ''));
     }
     return query.get('edi') === feedId
-      ? createJsonResponse(files.map(({ name, kind }) => ({ fileName: name, fileType: kind })))
+      ? createJsonResponse(
+          files.map(({ name, category }) => ({ fileName: name, fileType: category })),
+        )
       : { status: 400, body: 'No branches' };
   };
 }

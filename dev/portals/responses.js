@@ -1,6 +1,6 @@
 // A route handler returns `{ status, headers, body }`; the status defaults to 200.
 
-export const NOT_FOUND = { status: 404, body: 'Not found' };
+const NOT_FOUND = { status: 404, body: 'Not found' };
 
 export const createJsonResponse = (value) => ({
   headers: { 'content-type': 'application/json' },

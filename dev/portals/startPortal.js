@@ -46,8 +46,8 @@ export const FAULTS = {
 
 function describeFile(name, bytes) {
   const { type, storeNumber = null, localTime = '' } = parseFeedFileName(name) ?? {};
-  const kind = /stores|pr(ice|omo)(full)?/.exec(name.toLowerCase())?.[0];
-  return { name, bytes, type, kind, storeNumber, localTime, date: localTime.slice(0, 10) };
+  const category = /stores|pr(ice|omo)(full)?/.exec(name.toLowerCase())?.[0];
+  return { name, bytes, type, category, storeNumber, localTime, date: localTime.slice(0, 10) };
 }
 
 /**

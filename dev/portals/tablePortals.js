@@ -6,7 +6,7 @@ import {
   paginate,
 } from './responses.js';
 
-const SHUFERSAL_KINDS = [null, 'price', 'pricefull', 'promo', 'promofull', 'stores'];
+const SHUFERSAL_CATEGORIES = [null, 'price', 'pricefull', 'promo', 'promofull', 'stores'];
 const HAZI_HINAM_TYPES = [null, 'price', 'promotion', 'store'];
 const PAGER_WINDOW = 2;
 
@@ -20,12 +20,12 @@ export function createShufersalHandler(state) {
     }
     const storeNumber = Number(query.get('storeId'));
     const matches = files
-      .filter((file) => file.kind === SHUFERSAL_KINDS[query.get('catID')])
+      .filter((file) => file.category === SHUFERSAL_CATEGORIES[query.get('catID')])
       .filter((file) => storeNumber === 0 || file.storeNumber === storeNumber);
     const { pageFiles, pageNumbers } = paginate(matches, query.get('page'), state.pageSize);
-    const rows = pageFiles.map(({ name, date, kind }) => {
+    const rows = pageFiles.map(({ name, date, category }) => {
       const link = formatLink(`${origin}/blob/${name}?sv=1&sig=${state.epoch}`);
-      return [link, date, '1 KB', 'GZ', kind, '1 - סניף', name];
+      return [link, date, '1 KB', 'GZ', category, '1 - סניף', name];
     });
     const links = pageNumbers.map((page) => formatLink(`${path}?catID=0&page=${page}`, page));
     const footer = `<tfoot><tr><td>${links.join(' ')}</td></tr></tfoot>`;
@@ -43,11 +43,18 @@ export function createSuperPharmHandler({ pageSize }) {
       );
     }
     const date = query.get('Date-equals').split('/').reverse().join('-');
-    const kind = query.get('Category-equals').toLowerCase();
-    const matches = files.filter((file) => file.kind === kind && file.date === date);
+    const category = query.get('Category-equals').toLowerCase();
+    const matches = files.filter((file) => file.category === category && file.date === date);
     const { pageFiles, pageNumbers } = paginate(matches, query.get('page'), pageSize);
     const rows = pageFiles.map(({ name }, index) => {
-      return [index, name, date, kind, 'סניף', formatLink(`/Download/${name}?bucketName=prices`)];
+      return [
+        index,
+        name,
+        date,
+        category,
+        'סניף',
+        formatLink(`/Download/${name}?bucketName=prices`),
+      ];
     });
     const buttons = pageNumbers
       .filter((page) => Math.abs(page - query.get('page')) <= PAGER_WINDOW)
@@ -67,8 +74,8 @@ function createPricesPageHandler(listingPath, pageSize, formatLastCells) {
       (file) => file.type === HAZI_HINAM_TYPES[query.get('t')] && file.date === query.get('d'),
     );
     const { pageFiles, pageNumbers } = paginate(matches, query.get('p'), pageSize);
-    const rows = pageFiles.map(({ name, date, kind }) => {
-      return [date, 'סניף', name, kind, ...formatLastCells(origin, name)];
+    const rows = pageFiles.map(({ name, date, category }) => {
+      return [date, 'סניף', name, category, ...formatLastCells(origin, name)];
     });
     const items = pageNumbers.map(
       (page) => `<li class="pagination-item">${formatLink(`?p=${page}&s=`, page)}</li>`,

@@ -3,7 +3,7 @@ import { parseIsraelEndTime } from '../../catalog/parse/israelTime.js';
 import { createInternalBarcode } from '../../core/barcode.js';
 import { HOUR_MS, DAY_MS } from '../../core/time.js';
 import { createRandom } from './random.js';
-import { PROMOTION_KINDS, createSamplePromotion } from './samplePromotions.js';
+import { PROMOTION_TYPES, createSamplePromotion } from './samplePromotions.js';
 import { LOOSE_PRODUCTS, PACKAGED_PRODUCTS, SAMPLE_BRANCHES } from './sampleRecords.js';
 import { roundToShelfPrice } from './shelfPrice.js';
 
@@ -29,17 +29,17 @@ function isListed(random, chain, product) {
   return product.isStaple || random.nextBoolean(CHAIN_TYPE_PROFILES[chain.chainType].listedShare);
 }
 
-function pickPromotionKind(random, chain, product) {
-  if (product.promotionKinds) {
-    return product.promotionKinds[chain.id];
+function pickPromotionType(random, chain, product) {
+  if (product.promotionTypes) {
+    return product.promotionTypes[chain.id];
   }
   if (!random.nextBoolean(PROMOTED_SHARE)) {
     return undefined;
   }
-  return product.isWeighted ? 'discount' : random.pickZipf(PROMOTION_KINDS);
+  return product.isWeighted ? 'discount' : random.pickZipf(PROMOTION_TYPES);
 }
 
-/** Returns what `chain` lists: `{ product, price, promotionKind, endsAt }` per product. */
+/** Returns what `chain` lists: `{ product, price, promotionType, endsAt }` per product. */
 function createPriceList(chain, now) {
   const chainRandom = createRandom(SEED, chain.id);
   const priceLevel =
@@ -59,7 +59,7 @@ function createPriceList(chain, now) {
     return {
       product,
       price: roundToShelfPrice(product.typicalPrice * (priceLevel + 0.045 * random.nextNormal())),
-      promotionKind: pickPromotionKind(random, chain, product),
+      promotionType: pickPromotionType(random, chain, product),
       endsAt: new Date(parseIsraelEndTime(endDate)).toISOString(),
     };
   });
@@ -71,11 +71,13 @@ function createOffers(branch, priceList) {
   return priceList
     .filter(({ product }) => product.isStaple || random.nextBoolean(stockedShare))
     .filter(({ product }) => product.isSoldAt?.(branch) ?? true)
-    .map(({ product, price: chainPrice, promotionKind: kind, endsAt }) => {
+    .map(({ product, price: chainPrice, promotionType, endsAt }) => {
       const price = branch.isSmall
         ? roundToShelfPrice(chainPrice * SMALL_BRANCH_MARKUP)
         : chainPrice;
-      const promotions = kind ? [createSamplePromotion({ kind, product, price, endsAt })] : [];
+      const promotions = promotionType
+        ? [createSamplePromotion({ promotionType, product, price, endsAt })]
+        : [];
       return { barcode: product.barcode, price, promotions };
     });
 }

@@ -16,7 +16,7 @@ function createBundle(price) {
   return { text: `${bundleQuantity} ב-${formatPrice(bundlePrice)}`, bundleQuantity, bundlePrice };
 }
 
-const TERMS_BY_KIND = {
+const TERMS_BY_TYPE = {
   discount: (price) => createDiscount(price, 78),
   bundle: createBundle,
   percent: (price) => ({ text: '20% הנחה', bundlePrice: scaleAgorot(price, 80, 100) }),
@@ -37,10 +37,10 @@ const TERMS_BY_KIND = {
 };
 
 /** The kinds of promotion, commonest first. */
-export const PROMOTION_KINDS = Object.keys(TERMS_BY_KIND);
+export const PROMOTION_TYPES = Object.keys(TERMS_BY_TYPE);
 
 /** Returns a Promotion of `kind` for `product`, whose regular price is `price`. */
-export function createSamplePromotion({ kind, product, price, endsAt }) {
-  const { text, ...terms } = TERMS_BY_KIND[kind](price);
+export function createSamplePromotion({ promotionType, product, price, endsAt }) {
+  const { text, ...terms } = TERMS_BY_TYPE[promotionType](price);
   return createPromotion({ description: `${product.name} ${text}`.trim(), endsAt, ...terms });
 }

@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-export const RAMI_LEVY_FEED_ID = '7290058140886';
+const RAMI_LEVY_FEED_ID = '7290058140886';
 
 /** Formats an object as XML elements. An array repeats its element; undefined omits it. */
 export function formatXml(fields) {

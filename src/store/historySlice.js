@@ -19,7 +19,7 @@ function removeOldest(recordsByKey, timeColumn, maxCount) {
   }
 }
 
-/** What the app remembers about items, apart from any one list. */
+/** Per-item records that are independent of any list. */
 export const historySlice = createSlice({
   name: 'history',
   initialState: { itemHistory: {}, categoryOverrides: {}, productMatches: {}, recentScans: {} },
@@ -32,7 +32,7 @@ export const historySlice = createSlice({
       state.recentScans = {};
     },
     /** The payload is `[{ itemKey, barcode }]`. A null barcode records that matching was skipped. */
-    rememberProductMatches(state, { payload: matches }) {
+    saveProductMatches(state, { payload: matches }) {
       matches.forEach((match) => (state.productMatches[match.itemKey] = match));
     },
   },
@@ -56,7 +56,7 @@ export const historySlice = createSlice({
       }),
 });
 
-export const { recordScan, clearRecentScans, rememberProductMatches } = historySlice.actions;
+export const { recordScan, clearRecentScans, saveProductMatches } = historySlice.actions;
 
 export const selectCategoryOverrides = (state) => state.history.categoryOverrides;
 export const selectProductMatches = (state) => state.history.productMatches;

@@ -3,7 +3,7 @@ import { getItemKey, getListItemName, getMatchedQuantity } from '../../core/list
 
 import { cleanText } from '../../core/text.js';
 import { createId } from './createId.js';
-import { rememberProductMatches, selectCategoryOverrides } from './historySlice.js';
+import { saveProductMatches, selectCategoryOverrides } from './historySlice.js';
 import {
   selectActiveItems,
   selectActiveList,
@@ -28,7 +28,7 @@ import { showToast } from './toastSlice.js';
 const getTimestamp = (clock) => new Date(clock.getNow()).toISOString();
 
 /** Dispatches `action`, which edits the active list, and updates that list's `updatedAt`. */
-export function editActiveList(action) {
+function editActiveList(action) {
   return (dispatch, getState, { clock }) => {
     dispatch(action);
     const listId = selectActiveListId(getState());
@@ -200,7 +200,7 @@ export function applyProductMatches(choices) {
       itemKey: getItemKey(listItem),
       barcode: product?.barcode ?? null,
     }));
-    dispatch(rememberProductMatches(matches));
+    dispatch(saveProductMatches(matches));
     dispatch(editActiveList(replaceListItems({ listId: selectActiveListId(state), listItems })));
   };
 }

@@ -1,8 +1,8 @@
 // A viewport is `{ lat, lng, scale }`: the point at the view's centre, and pixels per kilometre.
 // The projection is equirectangular at Israel's latitude.
 
-export const KM_PER_LAT_DEGREE = 111.2;
-export const KM_PER_LNG_DEGREE = 94.3;
+const KM_PER_LAT_DEGREE = 111.2;
+const KM_PER_LNG_DEGREE = 94.3;
 
 const MIN_SCALE = 2;
 const MAX_SCALE = 3000;

@@ -11,8 +11,8 @@ export function waitUntilSettled(page) {
         lastChangeTime = performance.now();
       };
       const observer = new MutationObserver(recordChange);
-      const changeKinds = { attributes: true, characterData: true, childList: true };
-      observer.observe(document.body, { ...changeKinds, subtree: true });
+      const mutationTypes = { attributes: true, characterData: true, childList: true };
+      observer.observe(document.body, { ...mutationTypes, subtree: true });
 
       // Counting frames as well keeps a stalled page from looking quiet.
       let quietFrameCount = 0;

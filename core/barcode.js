@@ -54,8 +54,9 @@ export function isInStoreBarcode(barcode) {
   return /^2\d{12}$/.test(barcode);
 }
 
+/** Percent-encodes `itemCode`, because a barcode is a Firestore document id and cannot hold `/`. */
 export function createInternalBarcode(chainId, itemCode) {
-  return `${chainId}:${normalizeBarcode(itemCode)}`;
+  return `${chainId}:${encodeURIComponent(normalizeBarcode(itemCode))}`;
 }
 
 export function createProduceBarcode(produceId) {

@@ -79,6 +79,10 @@ test('only a 13-digit code with prefix 2 is an in-store label', () => {
   expect(barcodes.map(isInStoreBarcode)).toEqual([true, false, false]);
 });
 
+test('an internal code with a slash is a valid document id', () => {
+  expect(createInternalBarcode('alpha', '12/3')).toBe('alpha:12%2F3');
+});
+
 test('the same internal code in two chains is two barcodes', () => {
   expect(createInternalBarcode('alpha', '0015')).not.toBe(createInternalBarcode('beta', '0015'));
 });

@@ -6,8 +6,11 @@ import { createTestDirectory } from '../../dev/testing/catalogHarness.js';
 import { commitBuiltCatalog, writeOffers } from '../build/builtCatalog.js';
 import { createFirestoreStore } from './firestoreStore.js';
 
-async function writeBuiltCatalog() {
-  const { readOffers, ...catalog } = createBuiltCatalog({ 'alpha-1': { 101: 590, 102: 700 } });
+async function writeBuiltCatalog(fields) {
+  const { readOffers, ...catalog } = createBuiltCatalog(
+    { 'alpha-1': { 101: 590, 102: 700 } },
+    fields,
+  );
   const directory = createTestDirectory();
   mkdirSync(join(directory, 'offers'));
   await writeOffers(join(directory, 'offers'), 'alpha-1', await readOffers('alpha-1'));
@@ -35,6 +38,16 @@ test('publishes a built catalog and prints a summary per chain', async () => {
     stdout: expect.stringMatching(/alpha +1 branches +2 prices +published/),
   });
   expect(await readDocument('demo-publish', 'prices/alpha-1_101')).toMatchObject({ price: '5.90' });
+});
+
+test('exits with status 1 when every chain was kept', async () => {
+  runPublish(['--catalog', await writeBuiltCatalog(), '--project', 'demo-all-kept']);
+  const directory = await writeBuiltCatalog({ failedChainIds: ['alpha'] });
+
+  expect(runPublish(['--catalog', directory, '--project', 'demo-all-kept'])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Every chain was kept'),
+  });
 });
 
 test('a dry run counts the writes and makes none', async () => {

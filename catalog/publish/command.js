@@ -12,6 +12,7 @@ const STEP_LABELS = {
 
 const STATUS_LABELS = {
   built: 'published',
+  partial: 'published in part: the download failed',
   skipped: 'kept: not selected',
   failed: 'kept: the download failed',
   shrank: 'kept: the build has under half of its prices (see --allow-shrink)',

@@ -41,6 +41,18 @@ async function writePriceDocuments({ target, baselines, asOf, writeChanges, onPr
   }
 }
 
+/** A publish renews `publishedAt`, which would hide from phones that all prices are old. */
+function assertSomeChainIsUpdated(chainSummaries) {
+  const isUpdated = ({ status, branchCount }) =>
+    ['built', 'partial'].includes(status) && branchCount > 0;
+  if (!chainSummaries.some(isUpdated)) {
+    const statuses = chainSummaries
+      .filter(({ branchCount }) => branchCount > 0)
+      .map(({ chainId, status }) => `${chainId}: ${status}`);
+    throw new Error(`Every chain was kept, so nothing was published (${statuses.join(', ')}).`);
+  }
+}
+
 /**
  * Publishes `builtCatalog` to `store` (see firestoreStore.js), writing only what changed. Phones
  * keep reading the previous version until `meta/snapshot` is replaced, so the process can be
@@ -59,6 +71,12 @@ export async function publishCatalog({
     throw new Error(`The built catalog has no chain "${onlyChainId}".`);
   }
   const state = await openPublisherState(store);
+  const { asOf } = builtCatalog;
+  if (Date.parse(asOf) < Date.parse(state.publishedAsOf)) {
+    throw new Error(
+      `The build of ${asOf} is older than the published one of ${state.publishedAsOf}.`,
+    );
+  }
   const storedPackIds = new Set(await store.listDocumentIds('packs'));
   const { packs, addPack } = createPackWriter();
   const readPack = createPackReader(store, packs);
@@ -77,6 +95,7 @@ export async function publishCatalog({
   if (target.manifest.branches.length === 0) {
     throw new Error('The catalog has no branch with prices, so nothing was published.');
   }
+  assertSomeChainIsUpdated(chainSummaries);
   const newPacks = [...packs].filter(([packId]) => !storedPackIds.has(packId));
   await uploadPacks(newPacks, writeChanges, onProgress);
 
@@ -84,10 +103,9 @@ export async function publishCatalog({
   await writeChanges(await diffDirectory(store, target.manifest));
   if (!isPacksOnly) {
     const baselines = await Promise.all(baselineIds.map(openVersion));
-    const { asOf } = builtCatalog;
     await writePriceDocuments({ target, baselines, asOf, writeChanges, onProgress });
   }
-  const retainedIds = await state.switchSnapshot({ manifestId, isPacksOnly, now });
+  const retainedIds = await state.switchSnapshot({ manifestId, asOf, isPacksOnly, now });
 
   for (const retainedId of retainedIds) {
     const { manifest } = await openVersion(retainedId);

@@ -68,6 +68,15 @@ describe('documents', () => {
     );
   });
 
+  test('documentVersion stays at the last full publish', async () => {
+    const { version } = await publish(PRICES);
+    await publish(PRICES, { day: 1, isPacksOnly: true });
+
+    const snapshot = store.documents.get('meta/snapshot');
+    expect(snapshot.documentVersion).toBe(version);
+    expect(snapshot.version).not.toBe(version);
+  });
+
   test('a catalog without prices is refused', async () => {
     await expect(publish({ 'alpha-1': {} })).rejects.toThrow('no branch with prices');
     expect(store.documents.size).toBe(0);
@@ -131,6 +140,22 @@ describe('a chain keeps its last good prices', () => {
     expect(store.documents.get('branches/alpha-1').priceUpdatedAt).toBe(AS_OF);
   });
 
+  test('only in the branches that a failed download did not update', async () => {
+    const prices = { ...BETA_ONLY, 'alpha-2': { 101: 640 } };
+
+    const { chainSummaries } = await publish(prices, { day: 1, failedChainIds: ['alpha'] });
+
+    expect(chainSummaries[0]).toMatchObject({ status: 'partial', branchCount: 2 });
+    expect([getPrice('alpha-1_101'), getPrice('alpha-2_101')]).toEqual(['5.90', '6.40']);
+    expect(store.documents.get('branches/alpha-1').priceUpdatedAt).toBe(AS_OF);
+  });
+
+  test('when the files of a failed download are no newer', async () => {
+    await publish({ ...PRICES, 'alpha-2': { 101: 640 } }, { failedChainIds: ['alpha'] });
+
+    expect(getPrice('alpha-2_101')).toBe('5.90');
+  });
+
   test('for 14 days at most', async () => {
     await publish(BETA_ONLY, { day: 15, failedChainIds: ['alpha'] });
 
@@ -142,6 +167,38 @@ describe('a chain keeps its last good prices', () => {
 
     expect(getPrice('alpha-1_101')).toBe('0.01');
   });
+});
+
+test.each([
+  ['failed', {}, { failedChainIds: ['alpha', 'beta'] }],
+  ['shrank', {}, {}],
+  ['failed', { 'gamma-1': {} }, { failedChainIds: ['alpha', 'beta'] }],
+])(
+  'a publish that keeps every chain as %s changes nothing: %j',
+  async (status, prices, options) => {
+    await publish(PRICES);
+    const documentsBefore = new Map(store.documents);
+
+    await expect(publish(prices, { day: 1, ...options })).rejects.toThrow(
+      `nothing was published (alpha: ${status}, beta: ${status})`,
+    );
+    expect(store.documents).toEqual(documentsBefore);
+  },
+);
+
+test('a build older than the published one is refused', async () => {
+  await publish(PRICES, { day: 1 });
+
+  await expect(publish(PRICES)).rejects.toThrow(`The build of ${AS_OF} is older`);
+  expect(changedPaths).toEqual([]);
+});
+
+test('a build dated in the future does not block the next one', async () => {
+  await publish(PRICES, { day: 365, now: NOW });
+
+  await publish({ ...PRICES, 'alpha-2': { 101: 640 } }, { day: 1 });
+
+  expect(getPrice('alpha-2_101')).toBe('6.40');
 });
 
 test('a chain that the build lacks cannot be selected', async () => {
@@ -194,4 +251,23 @@ test('of two overlapping publishes, the one that started first fails', async () 
 
   await expect(publishCatalog({ builtCatalog, store })).rejects.toThrow('Another publish');
   expect(store.documents.get('meta/snapshot').version).toBe((await otherPublish).version);
+});
+
+test('the next publish repairs the documents that an overlapping publish wrote late', async () => {
+  const createPrices = (price) => ({ 'alpha-1': { 101: price }, 'alpha-2': { 101: price } });
+  await publish(createPrices(500));
+  const slowStore = {
+    ...store,
+    async writeChanges(changes) {
+      if (changes[0]?.path === 'prices/alpha-2_101') {
+        await publish(createPrices(700));
+      }
+      return store.writeChanges(changes);
+    },
+  };
+  await expect(publish(createPrices(600), { store: slowStore })).rejects.toThrow('Another publish');
+
+  await publish(createPrices(700));
+
+  expect(getPrice('alpha-2_101')).toBe('7.00');
 });

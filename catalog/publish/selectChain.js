@@ -23,10 +23,21 @@ async function readChain(chain, allBranches, readOffers) {
   return { chain: chain && toChain(chain), branches, table };
 }
 
+/** Returns the `builtBranches` that are unpublished or have newer prices. */
+function filterNewerBranches(builtBranches, publishedBranches) {
+  const publishedTimes = new Map(
+    publishedBranches.map((branch) => [branch.id, Date.parse(branch.priceUpdatedAt)]),
+  );
+  return builtBranches.filter(
+    (branch) => Date.parse(branch.priceUpdatedAt) > (publishedTimes.get(branch.id) ?? 0),
+  );
+}
+
 /**
  * Chooses between a chain's built and published prices. Resolves to
- * `{ status, chain, branches, table }`, where `status` is `built`, or the reason that the
- * published prices stay: `skipped`, `failed` or `shrank`.
+ * `{ status, chain, branches, table }`. `status` is `built`; `partial` when a failed download still
+ * updated some branches; or the reason that all published prices stay: `skipped`, `failed` or
+ * `shrank`.
  */
 export async function selectChain(chainId, { builtCatalog, previous, onlyChainId, canShrink }) {
   const filterBranches = (branches) => branches.filter((branch) => branch.chainId === chainId);
@@ -43,16 +54,23 @@ export async function selectChain(chainId, { builtCatalog, previous, onlyChainId
     (branch) =>
       Date.parse(builtCatalog.asOf) - Date.parse(branch.priceUpdatedAt) <= MAX_KEPT_AGE_MS,
   );
-  if (builtCatalog.failedChainIds.includes(chainId) && recentBranches.length > 0) {
+  const builtBranches = filterBranches(builtCatalog.branches);
+  const isPartial = builtCatalog.failedChainIds.includes(chainId) && recentBranches.length > 0;
+  const updatedBranches = isPartial
+    ? filterNewerBranches(builtBranches, publishedBranches)
+    : builtBranches;
+  const updatedIds = new Set(updatedBranches.map(({ id }) => id));
+  if (isPartial && updatedIds.size === 0) {
     return keepPublished('failed', recentBranches);
   }
-  const built = await readChain(
+  const keptBranches = isPartial ? recentBranches.filter(({ id }) => !updatedIds.has(id)) : [];
+  const next = await readChain(
     builtCatalog.chains.find((chain) => chain.id === chainId),
-    filterBranches(builtCatalog.branches),
-    (branchId) => builtCatalog.readOffers(branchId),
+    [...updatedBranches, ...keptBranches],
+    (branchId) => (updatedIds.has(branchId) ? builtCatalog : previous).readOffers(branchId),
   );
-  if (!canShrink && countPrices(built.branches) < countPrices(recentBranches) * MIN_PRICE_SHARE) {
+  if (!canShrink && countPrices(next.branches) < countPrices(recentBranches) * MIN_PRICE_SHARE) {
     return keepPublished('shrank', recentBranches);
   }
-  return { status: 'built', ...built };
+  return { status: isPartial ? 'partial' : 'built', ...next };
 }

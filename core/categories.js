@@ -14,7 +14,12 @@ export const CATEGORIES = [
   'other',
 ];
 
+/** Returns `value` when it is in the fixed set, and null otherwise. */
+export function parseCategory(value) {
+  return CATEGORIES.includes(value) ? value : null;
+}
+
 /** Returns `value` when it is in the fixed set, and `other` otherwise. */
 export function coerceCategory(value) {
-  return CATEGORIES.includes(value) ? value : 'other';
+  return parseCategory(value) ?? 'other';
 }

@@ -17,6 +17,9 @@ export function toBranch(document) {
 }
 
 export function toProduct(document) {
+  if (typeof document.name !== 'string') {
+    throw new SyncError('corrupt', `products/${document.barcode} has no name.`);
+  }
   return {
     barcode: normalizeBarcode(document.barcode),
     name: document.name,

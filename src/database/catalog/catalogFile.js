@@ -3,8 +3,9 @@ import { SyncError } from '../../../core/pack/syncError.js';
 // SQLite's own messages, which every driver passes on.
 const CORRUPTION_MESSAGE = /malformed|not a database|corrupt|vtable constructor failed/i;
 
+/** SQLite has no checksums, so damage inside a JSON column shows only as a SyntaxError. */
 export function isCorruptionError(error) {
-  return CORRUPTION_MESSAGE.test(error.cause?.message ?? '');
+  return error instanceof SyntaxError || CORRUPTION_MESSAGE.test(error.cause?.message ?? '');
 }
 
 async function reportAsStorageError(name, operation) {

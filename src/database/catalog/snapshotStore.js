@@ -6,14 +6,29 @@ const FILE_NAMES = ['catalog-a.db', 'catalog-b.db'];
 /** A file that cannot be deleted now is deleted at the next start or sync. */
 const removeIfPossible = (file) => file.remove().catch(() => {});
 
+/**
+ * Opens the newest complete snapshot, and deletes older, incomplete and corrupt files. A file that
+ * fails for another reason, such as a lock, may be intact: it stays on disk, in `unreadableFiles`.
+ */
 async function openNewestSnapshot(files) {
-  // An unreadable file counts as absent: the catalog can be downloaded again.
-  const candidates = await Promise.all(
-    files.map((file) => readSnapshotFile(file).catch(() => null)),
-  );
+  const unreadableFiles = [];
+  async function readCandidate(file) {
+    try {
+      return await readSnapshotFile(file);
+    } catch (error) {
+      if (!isCorruptionError(error)) {
+        unreadableFiles.push(file);
+        await file.close();
+      }
+      return null;
+    }
+  }
+
+  const candidates = await Promise.all(files.map(readCandidate));
   const [newest = null] = candidates.filter(Boolean).sort((a, b) => b.sequence - a.sequence);
-  await Promise.all(files.filter((file) => file !== newest?.database).map(removeIfPossible));
-  return newest;
+  const keptFiles = [newest?.database, ...unreadableFiles];
+  await Promise.all(files.filter((file) => !keptFiles.includes(file)).map(removeIfPossible));
+  return { newest, unreadableFiles };
 }
 
 /**
@@ -23,7 +38,8 @@ async function openNewestSnapshot(files) {
 export async function openSnapshotStore(sqlite) {
   const files = FILE_NAMES.map((name) => createCatalogFile(sqlite, name));
   const pendingReads = new Set();
-  let current = await openNewestSnapshot(files);
+  const { newest, unreadableFiles } = await openNewestSnapshot(files);
+  let current = newest;
   let lastSequence = current?.sequence ?? 0;
 
   async function switchTo(next) {
@@ -64,7 +80,8 @@ export async function openSnapshotStore(sqlite) {
 
     /** Switches to the snapshot that `fill(database)` writes. It resolves to the row's fields. */
     async replace(fill) {
-      const [target, replaced] = current?.database === files[0] ? [files[1], files[0]] : files;
+      const keptFile = current?.database ?? unreadableFiles[0];
+      const [target, replaced] = keptFile === files[0] ? [files[1], files[0]] : files;
       let next;
       try {
         await target.remove();

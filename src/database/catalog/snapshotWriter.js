@@ -1,3 +1,4 @@
+import { parseCategory } from '../../../core/categories.js';
 import { groupBy } from '../../../core/pack/collections.js';
 import { splitIntoBatches } from '../../../core/splitIntoBatches.js';
 import { createOfferRows } from './offerRows.js';
@@ -119,7 +120,7 @@ export function createSnapshotWriter(database, pause) {
           product.name,
           product.brand,
           product.unitSize,
-          product.defaultCategory,
+          parseCategory(product.defaultCategory),
           product.isWeighted,
         ]),
       );

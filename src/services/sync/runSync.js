@@ -46,6 +46,9 @@ async function readMeta(catalogSource, task) {
       `Pack format ${meta.format} is newer than ${PACK_FORMAT}.`,
     );
   }
+  if (meta.manifestId && meta.format < PACK_FORMAT) {
+    throw new SyncError('publishing', `Pack format ${meta.format} is older than ${PACK_FORMAT}.`);
+  }
   return meta;
 }
 
@@ -62,7 +65,7 @@ export async function runSync({
   const meta = await readMeta(catalogSource, task);
   const version = String(meta.version);
   const getDates = () => ({
-    publishedAt: meta.publishedAt ?? null,
+    publishedAt: typeof meta.publishedAt === 'string' ? meta.publishedAt : null,
     lastSyncAt: new Date(clock.getNow()).toISOString(),
   });
   const current = snapshotStore.getSnapshot();
@@ -85,6 +88,13 @@ export async function runSync({
       task.throwIfCancelled();
       return { version, area, ...getDates() };
     });
+  } catch (error) {
+    // On a full disk the cache would grow with every version. After any other failure the packs of
+    // the current snapshot stay, for its next refresh.
+    if (error.code === 'storage') {
+      await packLoader.removeUnusedPacks().catch(() => {});
+    }
+    throw error;
   } finally {
     // After a failure, the batch that is downloading ahead must not outlive the sync.
     task.cancel();

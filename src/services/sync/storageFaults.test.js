@@ -1,6 +1,7 @@
 import { cpSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createThreeBatchCatalog } from '../../../dev/testing/catalogFixtures.js';
+import { createNodeSqlite } from '../../../dev/fakes/createNodeSqlite.js';
+import { createThreeBatchCatalog, TEL_AVIV } from '../../../dev/testing/catalogFixtures.js';
 import {
   createTestDirectory,
   openOutdatedPhone,
@@ -8,6 +9,7 @@ import {
   openSyncedPhone,
   readState,
 } from '../../../dev/testing/catalogHarness.js';
+import { createCatalog } from '../createCatalog.js';
 
 const NEW_PRICES = { priceCount: 140, lastDigits: [2] };
 const PAGE_SIZE = 4096;
@@ -96,6 +98,56 @@ test('a query that spans the switch answers wholly from the old snapshot', async
   await syncResult;
 });
 
+test('syncs that fail on a full disk do not grow the pack cache', async () => {
+  const phone = await openSyncedPhone(createThreeBatchCatalog(1));
+  const cache = await createNodeSqlite(phone.directory).open({ name: 'packs.db' });
+  const countPacks = async () => (await cache.execute('SELECT id FROM packs')).length;
+  const packCount = await countPacks();
+  phone.sqlite.intercept = (_, sql) => {
+    if (sql.startsWith('INSERT INTO products')) {
+      throw new Error('database or disk is full');
+    }
+  };
+
+  for (const lastDigit of [2, 3]) {
+    await phone.source.publish(createThreeBatchCatalog(lastDigit));
+    await expect(phone.sync()).rejects.toMatchObject({ code: 'storage' });
+  }
+
+  expect(await countPacks()).toBe(packCount);
+  await cache.close();
+});
+
+describe('a snapshot that is locked at start', () => {
+  async function openLockedCatalog(phone) {
+    await phone.catalog.close();
+    phone.sqlite.intercept = (_, sql) => {
+      if (sql.includes('sqlite_master')) {
+        throw new Error('database is locked');
+      }
+    };
+    return createCatalog({ sqlite: phone.sqlite, catalogSource: phone.source, clock: phone.clock });
+  }
+
+  test('is there at the next start', async () => {
+    const phone = await openSyncedPhone(createThreeBatchCatalog(2));
+
+    await (await openLockedCatalog(phone)).close();
+
+    expect(await readState(await openPhone(null, phone.directory))).toMatchObject(NEW_PRICES);
+  });
+
+  test('survives a sync that fails', async () => {
+    const phone = await openSyncedPhone(createThreeBatchCatalog(2));
+    const catalog = await openLockedCatalog(phone);
+
+    await expect(catalog.sync({ location: TEL_AVIV })).rejects.toMatchObject({ code: 'storage' });
+    await catalog.close();
+
+    expect(await readState(await openPhone(null, phone.directory))).toMatchObject(NEW_PRICES);
+  });
+});
+
 describe('a corrupt catalog database', () => {
   test.each([
     ['overwritten', (path) => writeFileSync(path, 'x'.repeat(2 * PAGE_SIZE))],
@@ -109,6 +161,18 @@ describe('a corrupt catalog database', () => {
     await phone.sync();
 
     expect(phone.source.requests).toEqual([{ method: 'getMeta', args: [] }]);
+    expect(await readState(phone)).toMatchObject(NEW_PRICES);
+  });
+
+  test('with damaged JSON is rebuilt by the next sync', async () => {
+    const phone = await openSyncedPhone(createThreeBatchCatalog(2));
+    const database = await phone.sqlite.open({ name: 'catalog-a.db' });
+    await database.execute('UPDATE offers SET variants = substr(variants, 2)');
+    await database.close();
+    await expect(phone.readPrices('101')).rejects.toThrow();
+
+    await phone.sync();
+
     expect(await readState(phone)).toMatchObject(NEW_PRICES);
   });
 

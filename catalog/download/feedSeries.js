@@ -2,7 +2,7 @@ import { DAY_MS } from '../../core/time.js';
 import { parseFeedFileName } from '../feedFileName.js';
 import { parseIsraelTime } from '../parse/israelTime.js';
 
-// A series is the successive files of one kind for one branch, or a chain's Stores files.
+// A series is the successive files of one type for one branch, or a chain's Stores files.
 
 /** Price and promotion files older than this are neither downloaded nor kept. */
 const RETENTION_DAYS = 30;

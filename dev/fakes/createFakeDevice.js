@@ -151,8 +151,6 @@ export function createFakeDevice({ now, ...initialState } = {}, { CameraBackdrop
     setForeground: (isForeground) => store.setState({ isForeground }),
     /** Sets the clock, which then keeps running. */
     setNow: (epochMs) => store.setState({ clockOffsetMs: epochMs - Date.now() }),
-    setMapAvailable: (isMapAvailable) => store.setState({ isMapAvailable }),
-    setDirectionsFailure: (shouldDirectionsFail) => store.setState({ shouldDirectionsFail }),
   };
 
   if (now !== undefined) {

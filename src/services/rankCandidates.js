@@ -10,12 +10,10 @@ const VARIANT_WORDS = new Set(
 );
 const SIZE_WORDS = new Set(tokenizeText('גרם גר ג ק"ג מ"ל ליטר ל יח יחידות'));
 const INFLECTED_ENDING = /(...)(?:ימ|ות|יה|ה|ת|י)$/;
-
 const NUMBERS = /\d+(?:\.\d+)?/g;
 
 const WEIGHTS = {
   looseProduce: 4,
-
   otherHeadWord: 0.5,
   queryWordMissing: 0.3,
   variantWord: 0.5,
@@ -38,7 +36,6 @@ function scoreCandidate(product, queryWords) {
   );
   const factors = [
     isProduceBarcode(product.barcode) && WEIGHTS.looseProduce,
-
     !isQueried(nameWords[0] ?? '') && WEIGHTS.otherHeadWord,
     !hasEveryWord && WEIGHTS.queryWordMissing,
     ...extraWords.map((word) =>
@@ -46,8 +43,8 @@ function scoreCandidate(product, queryWords) {
     ),
   ];
   // Chains count for more than branches: a product that one chain sells compares nothing.
-  const reach = product.chainIds.length * Math.sqrt(product.branchCount);
-  return factors.filter(Boolean).reduce((score, factor) => score * factor, reach);
+  const availabilityScore = product.chainIds.length * Math.sqrt(product.branchCount);
+  return factors.filter(Boolean).reduce((score, factor) => score * factor, availabilityScore);
 }
 
 /** Search matches prefixes, but the 2 of "פסטה 2" does not mean 260 grams. */

@@ -1,6 +1,5 @@
 import { clampQuantity } from '../../core/limits.js';
 import { getItemKey, getListItemName, getMatchedQuantity } from '../../core/listItem.js';
-
 import { cleanText } from '../../core/text.js';
 import { createId } from './createId.js';
 import { saveProductMatches, selectCategoryOverrides } from './historySlice.js';
@@ -99,7 +98,10 @@ export function deleteActiveList() {
   };
 }
 
-/** Adds `[{ product | name, quantity, checked }]` to the active list. Listed items are raised. */
+/**
+ * Adds `[{ product | name, quantity, checked }]` to the active list. An item that is already listed
+ * has its quantity increased.
+ */
 export function addItems(entries) {
   return (dispatch, getState, { clock }) => {
     const listId = dispatch(ensureActiveList());

@@ -1,11 +1,12 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { groupBy } from '../../core/pack/collections.js';
+import { DAY_MS } from '../../core/time.js';
 import { loadGeocoder } from '../../geocoder/index.js';
 import { CHAINS } from '../chains.js';
-import { DAY_MS, formatIsoTime } from '../parse/israelTime.js';
+import { formatIsoTime } from '../parse/israelTime.js';
 import { DEFAULT_OVERRIDES_PATH, readOverrides } from './branches/overrides.js';
-import { measurePlacement, planBranches } from './branches/planBranches.js';
+import { countGeocodedStores, planBranches } from './branches/planBranches.js';
 import { createStoreDirectory } from './branches/storeDirectory.js';
 import { buildProducts } from './buildProducts.js';
 import {
@@ -77,7 +78,7 @@ async function assembleCatalog(options, pool) {
     }).filter(isChainSelected),
     offersDirectoryName: basename(offersDirectory),
   };
-  const placement = measurePlacement(storeFiles, storeDirectory);
+  const placement = countGeocodedStores(storeFiles, storeDirectory);
   return {
     catalog,
     report: createReport({ catalog, files, omissions, resultsByChain, placement }),

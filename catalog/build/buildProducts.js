@@ -1,4 +1,5 @@
 import { groupBy } from '../../core/pack/collections.js';
+import { splitIntoBatches } from '../../core/splitIntoBatches.js';
 import { computePriceRange } from './offers/priceRange.js';
 import { assignBarcodes } from './products/assignBarcodes.js';
 
@@ -21,9 +22,7 @@ export async function buildProducts(plans, pool) {
     })),
   );
   const groups = assignBarcodes(chainItems.flat());
-  const batches = Array.from({ length: Math.ceil(groups.length / PRODUCTS_PER_TASK) }, (_, index) =>
-    groups.slice(index * PRODUCTS_PER_TASK, (index + 1) * PRODUCTS_PER_TASK),
-  );
+  const batches = splitIntoBatches(groups, PRODUCTS_PER_TASK);
   const products = (await pool.runTasks('createProducts', batches)).flat();
 
   const productsByBarcode = new Map(products.map((product) => [product.barcode, product]));

@@ -1,15 +1,8 @@
+import { findMinimum } from '../../core/findMinimum.js';
+
 /** Returns the first value with the highest score, or undefined when there is none. */
 export function findMaxBy(values, getScore) {
-  let bestValue;
-  let bestScore = -Infinity;
-  for (const value of values) {
-    const score = getScore(value);
-    if (score > bestScore) {
-      bestValue = value;
-      bestScore = score;
-    }
-  }
-  return bestValue;
+  return findMinimum(values, (value) => -getScore(value));
 }
 
 export function incrementCount(counts, key, amount = 1) {

@@ -1,10 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { DAY_MS, HOUR_MS, ISRAEL_TIME_ZONE, MINUTE_MS } from '../../core/time.js';
 import { memoize } from './memoize.js';
-
-const TIME_ZONE = 'Asia/Jerusalem';
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ]+(.*))?$/;
 const DAY_FIRST_PATTERN = /^(\d\d?)\/(\d\d?)\/(\d{4})(?: +(.*))?$/;
@@ -12,7 +8,7 @@ const TIME_PATTERN = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?$/;
 
 /** Israel's UTC offset in the afternoon of a day, counted from the epoch. */
 const getAfternoonOffset = memoize(
-  (dayIndex) => tzOffset(TIME_ZONE, new Date((dayIndex + 0.5) * DAY_MS)) * MINUTE_MS,
+  (dayIndex) => tzOffset(ISRAEL_TIME_ZONE, new Date((dayIndex + 0.5) * DAY_MS)) * MINUTE_MS,
 );
 
 /** Converts a wall-clock reading, given as if it were UTC, to epoch milliseconds. */
@@ -35,7 +31,7 @@ function matchDate(text) {
 }
 
 /** Returns the milliseconds since midnight of `hh:mm[:ss[.fff]]`, or null. */
-export function parseTimeOfDay(text) {
+function parseTimeOfDay(text) {
   const match = TIME_PATTERN.exec(text);
   return match && match[1] * HOUR_MS + match[2] * MINUTE_MS + (match[3] ?? 0) * 1000;
 }
@@ -67,5 +63,5 @@ export function formatIsoTime(time) {
 
 /** Returns the `YYYY-MM-DD` day in Israel of an ISO time. */
 export function formatIsraelDate(isoTime) {
-  return new TZDate(isoTime, TIME_ZONE).toISOString().slice(0, 10);
+  return new TZDate(isoTime, ISRAEL_TIME_ZONE).toISOString().slice(0, 10);
 }

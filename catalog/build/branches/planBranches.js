@@ -49,7 +49,7 @@ export function planBranches(files, storeDirectory, oldestTime) {
 }
 
 /** Counts the stores of each chain's newest Stores file by location precision or by reason. */
-export function measurePlacement(storeFiles, storeDirectory) {
+export function countGeocodedStores(storeFiles, storeDirectory) {
   const countsByChain = {};
   for (const [chainId, files] of groupBy(storeFiles, (file) => file.chainId)) {
     const { stores, time } = findMaxBy(files, (file) => file.time ?? 0);

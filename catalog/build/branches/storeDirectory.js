@@ -15,7 +15,7 @@ function findStoreChain(feedChainId, { subChainNumber, subChainName = '' }) {
   return subChain ?? CHAINS.find(({ id }) => id === feedChainId);
 }
 
-/** Indexes the staged Stores files, and places their stores with `geocoder` and `overrides`. */
+/** Indexes the staged Stores files, and geocodes their stores with `geocoder` and `overrides`. */
 export function createStoreDirectory({ storeFiles, overrides, geocoder }) {
   const listingsByStore = groupBy(
     storeFiles.flatMap(({ chainId, time, stores }) =>

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../parse/israelTime.js';
+import { DAY_MS } from '../../../core/time.js';
 
 /** Some chains publish their whole range under a delta's name. */
 const MIN_STANDALONE_DELTA_ROW_COUNT = 2000;

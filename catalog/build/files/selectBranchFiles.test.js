@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../parse/israelTime.js';
+import { DAY_MS } from '../../../core/time.js';
 import { selectBranchFiles } from './selectBranchFiles.js';
 
 const createFile = (type, isFull, day, rowCount = 10) => ({

@@ -63,14 +63,14 @@ const BASKET_PATTERN = new RegExp(
   `(?<![א-ת])(?:מעל|מותנה|מותנית|מות(?=[\\s\\d])|בקניי?ה\\s*(?:ב|של|מ)?)[\\s-]*(?:(${NUMBER})${NOT_A_MEASURE}|$)`,
 );
 const STATED_PRICE_PATTERN = new RegExp(`(?<![א-ת])ב[\\s-]*(${NUMBER})${NOT_A_MEASURE}`, 'g');
-const CAP_PATTERN =
+const QUANTITY_LIMIT_PATTERN =
   /(?<![א-ת])(?:(?:מוגבל|מוג|מו)\s*(?:ל|עד)?[\s-]*(\d+)\s*(מימוש|מנות)?|עד\s*(\d+)\s*ק)/;
 const FREE_UNITS_PATTERN = /(?<![\d.])(\d)\s*\+\s*(\d)(?![\d.])/;
 const LAST_UNIT_PATTERN = /(?<![א-ת])ה?(שני|שניי?ה|שלישי|רביעי)\s*(ב(?![א-ת])|בחצי|חינם|ב?מתנה|\d)/;
 const PER_KILOGRAM_PATTERN = /ל\s?ק["' ]?ג|לקילו/;
 
-function readCap(text) {
-  const [, count, redemptionWord, kilograms] = CAP_PATTERN.exec(text) ?? [];
+function readQuantityLimit(text) {
+  const [, count, redemptionWord, kilograms] = QUANTITY_LIMIT_PATTERN.exec(text) ?? [];
   const quantity = Number(count ?? kilograms);
   return quantity > 0 ? { quantity, isRedemptionCount: redemptionWord !== undefined } : null;
 }
@@ -92,7 +92,7 @@ export const readDescription = memoize((description) => {
     isClubOnly: CLUB_PATTERN.test(text),
     hasMinimumBasket: basketMatch !== null,
     minimumBasket: parseAgorot(basketMatch?.[1] ?? ''),
-    cap: readCap(text),
+    quantityLimit: readQuantityLimit(text),
     freeUnits: readFreeUnits(text),
     hasLastUnitDiscount: LAST_UNIT_PATTERN.test(text),
     hasDeposit: /פי?קדון/.test(text),

@@ -31,21 +31,22 @@ export function readCondition(record, description) {
 }
 
 /**
- * Returns the whole units or kilograms that a promotion covers, or null when it has no cap.
- * Where the fields and the description differ, the lowest cap is used.
+ * Returns the whole units or kilograms that a promotion covers, or null when it has no limit.
+ * Where the fields and the description differ, the lowest limit is used.
  */
 export function readMaxQuantity({ record, terms, description, reward }) {
   const redemptionQuantity = Math.max(reward.bundleQuantity ?? 1, reward.minQuantity ?? 1);
   const convertToUnits = (quantity, isRedemptionCount) =>
     isRedemptionCount || quantity < redemptionQuantity ? quantity * redemptionQuantity : quantity;
-  const caps = [
+  const { quantityLimit } = description;
+  const limits = [
     reward.maxQuantity,
     terms.maxQuantity && convertToUnits(terms.maxQuantity, record.layout === 'line'),
     record.redemptionLimit && convertToUnits(record.redemptionLimit, true),
     // A limit of 600 with a MinQty of 0.01 is 6 kg.
     record.redemptionLimit >= MAX_QUANTITY && record.redemptionLimit * terms.minQuantity,
-    description.cap && convertToUnits(description.cap.quantity, description.cap.isRedemptionCount),
+    quantityLimit && convertToUnits(quantityLimit.quantity, quantityLimit.isRedemptionCount),
   ];
-  const maxQuantity = Math.floor(Math.min(...caps.filter((cap) => cap > 0)));
+  const maxQuantity = Math.floor(Math.min(...limits.filter((limit) => limit > 0)));
   return maxQuantity < MAX_QUANTITY ? maxQuantity : null;
 }

@@ -298,7 +298,7 @@ export const CHAINS = [
   {
     id: 'shuk-hair',
     name: 'שוק העיר',
-    nameEn: 'Shuk HaIr',
+    nameEn: 'Shuk Ha’ir',
     colour: '#5B6B00',
     chainType: 'supermarket',
     feedIds: ['7290058148776'],

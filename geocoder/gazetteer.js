@@ -1,5 +1,5 @@
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
-import { memoize } from '../core/pack/collections.js';
+import { memoize } from '../core/collections.js';
 import { readGazetteerFile } from './gazetteerFile.js';
 import { createFeatureEntries, createLocalityEntries } from './nameEntries.js';
 import { createNameIndex } from './nameIndex.js';

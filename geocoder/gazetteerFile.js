@@ -5,7 +5,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
-import { groupBy, memoize } from '../core/pack/collections.js';
+import { groupBy, memoize } from '../core/collections.js';
 
 // One output buffer for the whole file saves a second copy of it.
 const GUNZIP_CHUNK_BYTES = 2 ** 25;

@@ -1,5 +1,5 @@
 import { normalizeName } from '../core/localities/tokenizeAddress.js';
-import { groupBy } from '../core/pack/collections.js';
+import { groupBy } from '../core/collections.js';
 import { canBeMisspelled, getNeighbors, listSpans, listTokensOutside } from './parseAddress.js';
 import {
   expandAbbreviations,

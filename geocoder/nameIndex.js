@@ -1,5 +1,5 @@
 import { createNameKey } from '../core/localities/tokenizeAddress.js';
-import { groupBy } from '../core/pack/collections.js';
+import { groupBy } from '../core/collections.js';
 import { createPhoneticKey, isOneEditApart } from './spelling.js';
 import {
   createConsonantFilter,

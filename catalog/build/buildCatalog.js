@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { DAY_MS } from '../../core/time.js';
 import { loadGeocoder } from '../../geocoder/index.js';
 import { CHAINS } from '../chains.js';
@@ -78,10 +78,10 @@ async function assembleCatalog(options, pool) {
     }).filter(isChainSelected),
     offersDirectoryName: basename(offersDirectory),
   };
-  const placement = countGeocodedStores(storeFiles, storeDirectory);
+  const geocodingCounts = countGeocodedStores(storeFiles, storeDirectory);
   return {
     catalog,
-    report: createReport({ catalog, files, omissions, resultsByChain, placement }),
+    report: createReport({ catalog, files, omissions, resultsByChain, geocodingCounts }),
   };
 }
 

@@ -218,7 +218,7 @@ describe('branches', () => {
 
   test.each([
     ['rami-levy-3', 'stale'],
-    ['rami-levy-8', 'unplaced'],
+    ['rami-levy-8', 'notGeocoded'],
     ['rami-levy-39', 'online'],
     ['rami-levy-70', 'unlisted'],
   ])('%s is left out as %s', (id, reason) => {

@@ -1,4 +1,4 @@
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { splitIntoBatches } from '../../core/splitIntoBatches.js';
 import { computePriceRange } from './offers/priceRange.js';
 import { assignBarcodes } from './products/assignBarcodes.js';

@@ -1,5 +1,5 @@
 import { isProduceBarcode } from '../../core/barcode.js';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { formatIsraelDate } from '../parse/israelTime.js';
 import { incrementCount } from './collections.js';
 import { PRODUCE_IDS } from './products/produce.js';
@@ -10,7 +10,7 @@ const OMISSION_LABELS = {
   noFullPriceFile: 'no full price file',
   stale: 'prices older than --max-age-days',
   unlisted: 'not in any Stores file (add an override)',
-  unplaced: 'address not found (add an override)',
+  notGeocoded: 'address not found (add an override)',
 };
 const MAX_LISTED_BRANCH_COUNT = 12;
 
@@ -34,7 +34,7 @@ function createChainReport({ id }, branches, result) {
 }
 
 /** Returns the content of report.json. */
-export function createReport({ catalog, files, omissions, resultsByChain, placement }) {
+export function createReport({ catalog, files, omissions, resultsByChain, geocodingCounts }) {
   const fileCounts = {};
   files.forEach(({ status }) => incrementCount(fileCounts, status));
   return {
@@ -50,7 +50,7 @@ export function createReport({ catalog, files, omissions, resultsByChain, placem
     ),
     failedChainIds: catalog.failedChainIds,
     omittedBranches: omissions,
-    placement,
+    geocodingCounts,
   };
 }
 
@@ -101,7 +101,7 @@ export function formatReport(report) {
     `Files: ${formatCounts([report.fileCounts])}`,
     `Dropped prices: ${formatCounts(chains.map((chain) => chain.droppedCounts))}`,
     `Promotions: ${formatCounts(chains.map((chain) => chain.promotionCounts))}`,
-    `Stores listed: ${formatCounts(Object.values(report.placement))}`,
+    `Stores listed: ${formatCounts(Object.values(report.geocodingCounts))}`,
     ...formatOmissions(report.omittedBranches),
     ...(failedChainIds.length > 0 ? [`Failed chains: ${failedChainIds.join(', ')}`] : []),
     ...report.refusedFiles.map(({ message }) => `Refused ${message}`),

@@ -1,6 +1,6 @@
 import { encodeBranchPacks } from '../../core/pack/branchPack.js';
 import { encodeChainBase } from '../../core/pack/chainBase.js';
-import { indexValues } from '../../core/pack/collections.js';
+import { indexValues } from '../../core/collections.js';
 import { sortBarcodes } from '../../core/pack/columns.js';
 import { NO_PROMOTIONS } from '../../core/pack/priceTable.js';
 import { countPrices } from './selectChain.js';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { sortBarcodes } from '../../core/pack/columns.js';
 import { encodeProductPack } from '../../core/pack/productPack.js';
 import { splitIntoBatches } from '../../core/splitIntoBatches.js';

@@ -1,6 +1,6 @@
 import { createBranchDecoder } from '../../core/pack/branchPack.js';
 import { readChainBase } from '../../core/pack/chainBase.js';
-import { memoize } from '../../core/pack/collections.js';
+import { memoize } from '../../core/collections.js';
 import { decodePack, isPackIntact } from '../../core/pack/container.js';
 import { listBasePackIds, readManifest } from '../../core/pack/manifest.js';
 import { parsePromotions } from '../../core/pack/priceTable.js';

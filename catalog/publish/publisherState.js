@@ -1,10 +1,11 @@
 import { PACK_FORMAT } from '../../core/pack/container.js';
+import { HOUR_MS } from '../../core/time.js';
 
 const SNAPSHOT_PATH = 'meta/snapshot';
 const STATE_PATH = 'meta/publisher';
 
 /** A replaced version's packs stay this long, for phones that are still downloading them. */
-const GRACE_PERIOD_MS = 48 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 48 * HOUR_MS;
 
 // `documentManifestIds` lists the versions that `products` and `prices` may hold documents from:
 // one after a finished publish, more after a killed one. Null stands for the empty database.

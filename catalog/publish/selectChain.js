@@ -1,7 +1,8 @@
 import { toBranch, toChain } from '../../core/pack/documents.js';
 import { createPriceTableBuilder } from '../../core/pack/priceTable.js';
+import { DAY_MS } from '../../core/time.js';
 
-const MAX_KEPT_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const MAX_KEPT_AGE_MS = 14 * DAY_MS;
 
 /** A chain with less than this share of its published prices has shrunk abruptly. */
 const MIN_PRICE_SHARE = 0.5;

@@ -1,4 +1,4 @@
-import { createInterner, indexValues } from './collections.js';
+import { createInterner, indexValues } from '../collections.js';
 import {
   decodeBarcodes,
   decodePrices,

@@ -1,5 +1,5 @@
 import { createPromotion } from '../promotion.js';
-import { createInterner, indexValues, memoize } from './collections.js';
+import { createInterner, indexValues, memoize } from '../collections.js';
 
 /**
  * @typedef {object} PriceTable One chain's offers, without an object per offer.
@@ -27,7 +27,7 @@ const PROMOTION_FIELDS = [
 ];
 
 /** Returns JSON that is equal for equal arrays of promotions. */
-export function serializePromotions(promotions) {
+function serializePromotions(promotions) {
   return promotions.length === 0
     ? NO_PROMOTIONS
     : JSON.stringify(promotions.map((promotion) => PROMOTION_FIELDS.map((key) => promotion[key])));

@@ -1,4 +1,4 @@
-import { createInterner } from './collections.js';
+import { createInterner } from '../collections.js';
 import { decodeBarcodes, encodeBarcodes, sortBarcodes } from './columns.js';
 
 /** Returns the content of a pack that holds `products`, one array per field. */

@@ -1,4 +1,4 @@
-import { createInterner } from './collections.js';
+import { createInterner } from '../collections.js';
 import { decodePrices, encodePrices } from './columns.js';
 
 // A serialized promotion is [description, bundlePrice, ...terms]. Few distinct terms exist, so each

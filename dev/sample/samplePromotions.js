@@ -39,7 +39,7 @@ const TERMS_BY_TYPE = {
 /** The kinds of promotion, commonest first. */
 export const PROMOTION_TYPES = Object.keys(TERMS_BY_TYPE);
 
-/** Returns a Promotion of `kind` for `product`, whose regular price is `price`. */
+/** Returns a Promotion of `promotionType` for `product`, whose regular price is `price`. */
 export function createSamplePromotion({ promotionType, product, price, endsAt }) {
   const { text, ...terms } = TERMS_BY_TYPE[promotionType](price);
   return createPromotion({ description: `${product.name} ${text}`.trim(), endsAt, ...terms });

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { findMaxBy } from '../../catalog/build/collections.js';
 import { CHAINS } from '../../catalog/chains.js';
 import {

@@ -1,4 +1,4 @@
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { findActivityCenter } from './activityCenter.js';
 import { addDistricts } from './districts.js';
 import { addEnglishNames } from './englishNames.js';

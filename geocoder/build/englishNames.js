@@ -1,7 +1,7 @@
 import { createNameKey } from '../../core/localities/tokenizeAddress.js';
 import { findMinimum } from '../../core/findMinimum.js';
 import { cleanText } from '../../core/text.js';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { isLatin } from '../vocabulary.js';
 import { normalizeFeatureName } from './feature.js';
 

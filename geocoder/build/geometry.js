@@ -1,6 +1,6 @@
 import { findMinimum } from '../../core/findMinimum.js';
 import { getPointDistance, projectPosition } from '../../core/localities/plane.js';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { findCentralPoint } from '../estimatePoint.js';
 import { isHouseNumber } from '../parseAddress.js';
 import { traceStreetLine } from './streetLine.js';

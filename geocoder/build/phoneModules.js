@@ -1,6 +1,6 @@
 import { getLocalityNames } from '../../core/localities/aliases.js';
 import { ANCHOR_UNIT_METERS } from '../../core/localities/localityTable.js';
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { findCentralPoint } from '../estimatePoint.js';
 
 const ANCHOR_CELL_METERS = 600;

@@ -1,4 +1,4 @@
-import { groupBy } from '../../core/pack/collections.js';
+import { groupBy } from '../../core/collections.js';
 import { convertToTitleCase, simplifyRomanization } from './displayNames.js';
 import { createFeature, hasSiteName } from './feature.js';
 import { convertItm } from './sources.js';

@@ -1,13 +1,11 @@
 import { isolateText, joinParts } from '../../core/bidi.js';
 import { formatShekels } from '../../core/money.js';
 import { normalizeText } from '../../core/text.js';
+import { DAY_MS, ISRAEL_TIME_ZONE } from '../../core/time.js';
 import { parseUnitSize } from '../../core/unitSize.js';
 import { LANGUAGES } from './resources.js';
 
-// Price dates and promotion deadlines are Israeli dates, whatever the phone's time zone is.
-const TIME_ZONE = 'Asia/Jerusalem';
-
-const HALF_YEAR_MS = 183 * 24 * 60 * 60 * 1000;
+const HALF_YEAR_MS = 183 * DAY_MS;
 
 function needsYear(isoTime, now) {
   return Math.abs(Date.parse(isoTime) - now) > HALF_YEAR_MS;
@@ -25,8 +23,9 @@ export function formatAmount(agorot) {
 /** Returns the functions that turn values into text in `language`. */
 export function createFormatters(t, language) {
   const { locale, shortMonthStyle } = LANGUAGES[language];
+  // Price dates and promotion deadlines are Israeli dates, whatever the phone's time zone is.
   const createDateFormat = (options) =>
-    new Intl.DateTimeFormat(locale, { timeZone: TIME_ZONE, ...options });
+    new Intl.DateTimeFormat(locale, { timeZone: ISRAEL_TIME_ZONE, ...options });
   const longDateFormat = createDateFormat({ day: 'numeric', month: 'long' });
   const longYearFormat = createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
   const shortDateFormat = createDateFormat({ day: 'numeric', month: shortMonthStyle });

@@ -9,7 +9,7 @@ import {
 import { selectRecentScans } from './historySlice.js';
 import { addItems, changeCategory, changeChecked, createList, deleteItems } from './listThunks.js';
 import { selectLocation } from './locationSlice.js';
-import { rememberScan } from './scanThunks.js';
+import { addRecentScan } from './scanThunks.js';
 import { setCategoryOrder, setChainsEnabled, setLanguage } from './settingsSlice.js';
 import { selectToast } from './toastSlice.js';
 
@@ -35,7 +35,7 @@ test('lists, history, settings and the location survive a restart', async () => 
   app.dispatch(changeCategory(app.getItems()[0], 'drinks'));
   app.dispatch(setChainsEnabled({ chainIds: ['beta'], enabled: false }));
   app.dispatch(setCategoryOrder(['drinks', 'produce']));
-  await app.dispatch(rememberScan('101'));
+  await app.dispatch(addRecentScan('101'));
   const expectedData = app.select(selectStoredData);
   expect((await app.restart()).select(selectStoredData)).toEqual(expectedData);
 });
@@ -63,7 +63,7 @@ test('an edit in the same tick as the stop is saved', async () => {
 
 test('only catalog products become recent scans', async () => {
   const app = await openSyncedApp();
-  await Promise.all(['101', '999'].map((barcode) => app.dispatch(rememberScan(barcode))));
+  await Promise.all(['101', '999'].map((barcode) => app.dispatch(addRecentScan(barcode))));
   expect(app.select(selectRecentScans)).toMatchObject([{ barcode: '101', name: MILK.name }]);
 });
 

@@ -11,7 +11,7 @@ import {
 import { changeCategory } from './listThunks.js';
 import { locateDevice } from './locationThunks.js';
 import { deleteAllData } from './resetThunks.js';
-import { rememberScan } from './scanThunks.js';
+import { addRecentScan } from './scanThunks.js';
 import { sortActiveList } from './sortThunks.js';
 import { refreshPrices } from './syncThunks.js';
 import { selectToast } from './toastSlice.js';
@@ -25,7 +25,7 @@ let app;
 beforeEach(async () => {
   app = await openSyncedApp();
   app.addNames(ITEM_NAME);
-  await app.dispatch(rememberScan('101'));
+  await app.dispatch(addRecentScan('101'));
   await flushTasks();
 });
 

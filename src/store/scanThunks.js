@@ -1,7 +1,7 @@
 import { recordScan } from './historySlice.js';
 
 /** Adds `barcode` to the recent scans when it is a catalog product. */
-export function rememberScan(barcode) {
+export function addRecentScan(barcode) {
   return async (dispatch, getState, { catalog, clock }) => {
     // The panel runs the same query, and reports its failure.
     const products = await catalog.getProducts([barcode]).catch(() => new Map());

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { formatIsoTime } from '../../parse/israelTime.js';
 import { findMaxBy, incrementCount } from '../collections.js';
 import { selectBranchFiles } from '../files/selectBranchFiles.js';

@@ -1,5 +1,5 @@
 import { findNearestLocality } from '../../../core/localities/index.js';
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { CHAINS } from '../../chains.js';
 import { cleanAddress, cleanBranchName, isPhysicalStore } from './storeText.js';
 
@@ -81,7 +81,7 @@ export function createStoreDirectory({ storeFiles, overrides, geocoder }) {
       }
       const location = geocodeListing(store, override ?? {}, chain);
       const listingText = [store.name, store.address, store.city].join(' | ');
-      return { ...identity, ...(location ?? { reason: 'unplaced', listingText }) };
+      return { ...identity, ...(location ?? { reason: 'notGeocoded', listingText }) };
     },
   };
 }

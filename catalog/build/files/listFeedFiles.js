@@ -1,6 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, join, sep } from 'node:path';
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { parseFeedFileName } from '../../feedFileName.js';
 import { parseIsraelTime } from '../../parse/israelTime.js';
 

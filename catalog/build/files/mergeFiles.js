@@ -1,5 +1,5 @@
 import { normalizeBarcode } from '../../../core/barcode.js';
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { readCompressedJson } from '../compressedJson.js';
 
 /** Of two rows for one product the later update wins; on a tie, the higher price is the safer. */

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { computeMedianPrice } from '../collections.js';
 
 /** Outside these amounts in agorot, a price is a placeholder or a till entry. */

@@ -4,7 +4,7 @@ import {
   hasValidCheckDigit,
   isInStoreBarcode,
 } from '../../../core/barcode.js';
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { computeMedianPrice, computePriceRatio } from '../collections.js';
 import { getWordStems, hasCommonStem } from './nameMatching.js';
 import { findProduceId } from './produce.js';

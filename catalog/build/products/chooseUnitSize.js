@@ -1,4 +1,4 @@
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { parseUnitSize } from '../../../core/unitSize.js';
 import { normalizeUnitSize, parseUnit } from '../../parse/units.js';
 import { computeMedianPrice, findMaxBy } from '../collections.js';

@@ -72,9 +72,9 @@ export async function searchProducts(
   const selection = selectBranches(branchIdsByChain, branchIds);
   const rows = await database.execute(SELECT_CANDIDATES, [
     JSON.stringify([...selection].map(([chainIndex, { pattern }]) => [chainIndex, pattern])),
-    ...Object.entries(MATCH_WEIGHTS).flatMap(([kind, weight]) => [
+    ...Object.entries(MATCH_WEIGHTS).flatMap(([matchType, weight]) => [
       weight,
-      expressions[kind],
+      expressions[matchType],
       limit,
     ]),
   ]);

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { migrateDatabase } from '../migrate.js';
 import { CATALOG_MIGRATIONS } from './schema.js';
 

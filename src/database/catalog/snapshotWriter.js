@@ -1,5 +1,5 @@
 import { parseCategory } from '../../../core/categories.js';
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 import { splitIntoBatches } from '../../../core/splitIntoBatches.js';
 import { createOfferRows } from './offerRows.js';
 import { createSearchTerms } from './searchTerms.js';

@@ -157,10 +157,10 @@ export function ItemSheet({ id, onClose }) {
 
   if (step === 'product') {
     // The first word is the kind of product, so it finds the other brands and sizes.
-    const [kind] = listItem.productName.split(' ');
+    const [firstWord] = listItem.productName.split(' ');
     return (
       <ProductPicker
-        initialQuery={kind}
+        initialQuery={firstWord}
         onSelect={(product) => dispatch(replaceProduct(listItem, product))}
         onClose={onClose}
       />

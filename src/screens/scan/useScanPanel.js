@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { rememberScan } from '../../store/scanThunks.js';
+import { addRecentScan } from '../../store/scanThunks.js';
 
 /** The barcode whose panel is open. Opening one adds it to the recent scans. */
 export function useScanPanel() {
@@ -9,7 +9,7 @@ export function useScanPanel() {
   const openPanel = useCallback(
     (nextBarcode) => {
       setBarcode(nextBarcode);
-      dispatch(rememberScan(nextBarcode));
+      dispatch(addRecentScan(nextBarcode));
     },
     [dispatch],
   );

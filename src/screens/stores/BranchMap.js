@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { getBoundsOfDistance } from 'geolib';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { getCircleBounds } from '../../../core/geo.js';
 import { Banner } from '../../components/Banner.js';
 import { BranchRow } from '../../components/BranchRow.js';
 import { Card } from '../../components/Card.js';
@@ -17,16 +17,6 @@ import { selectIsOnline } from '../../store/deviceSlice.js';
 import { radii, spacing, useTheme } from '../../theme/index.js';
 import { createClusterIndex, getPins, getSeparatingBounds } from './clusterBranches.js';
 import { BranchPin, ClusterPin } from './Pin.js';
-
-function getCircleBounds(location) {
-  const [southWest, northEast] = getBoundsOfDistance(location, location.radiusKm * 1000);
-  return {
-    west: southWest.longitude,
-    south: southWest.latitude,
-    east: northEast.longitude,
-    north: northEast.latitude,
-  };
-}
 
 function ClusterSheet({ branches, onClose }) {
   const { t } = useTranslation();
@@ -53,7 +43,8 @@ export function BranchMap({ branches, location }) {
   const isOnline = useSelector(selectIsOnline);
   const isLargeText = useIsLargeText();
   const mapRef = useRef(null);
-  const [bounds, setBounds] = useState(() => getCircleBounds(location));
+  const circleBounds = getCircleBounds(location, location.radiusKm * 1000);
+  const [bounds, setBounds] = useState(circleBounds);
   const [stackedBranches, setStackedBranches] = useState(null);
   const clusterIndex = useMemo(() => createClusterIndex(branches), [branches]);
   const pins = useMemo(() => getPins(clusterIndex, bounds, width), [clusterIndex, bounds, width]);
@@ -114,7 +105,7 @@ export function BranchMap({ branches, location }) {
           variant="primary"
           icon="locate"
           label={t('stores.recenter')}
-          onPress={() => mapRef.current.fitBounds(getCircleBounds(location))}
+          onPress={() => mapRef.current.fitBounds(circleBounds)}
           style={styles.recenter}
         />
         {!isLargeText && (

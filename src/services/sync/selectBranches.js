@@ -1,5 +1,5 @@
 import { containsPoint } from '../../../core/grid.js';
-import { groupBy } from '../../../core/pack/collections.js';
+import { groupBy } from '../../../core/collections.js';
 
 function sortById(records) {
   return [...records].sort((first, second) => (first.id < second.id ? -1 : 1));

@@ -37,7 +37,9 @@ await runCommand(async ({ startService, signal }) => {
     throw new Error(`Metro exited with ${signalName ?? `code ${exitCode}`}.`);
   });
   const startup = Promise.all([
-    startService(startBackend({ ports, feedDirectory: feeds, asOf, signal })),
+    startService(
+      startBackend({ ports, feedDirectory: feeds, asOf, isPacksOnly: Boolean(feeds), signal }),
+    ),
     metroPromise,
     startService(startPreviewServer({ port: PORTS.preview, settings })),
   ]);

@@ -25,7 +25,14 @@ async function runCatalogCommand(args, { env, signal, isQuiet }) {
  * Builds a catalog with the real importer, from `feedDirectory` or else from new sample feeds, and
  * publishes it to the Firestore emulator once `addressPromise` resolves. `asOf` is YYYY-MM-DD.
  */
-export async function importFeeds({ feedDirectory, asOf, addressPromise, signal, isQuiet }) {
+export async function importFeeds({
+  feedDirectory,
+  asOf,
+  isPacksOnly = true,
+  addressPromise,
+  signal,
+  isQuiet,
+}) {
   await mkdir(DATA_DIRECTORY, { recursive: true });
   const workDirectory = await mkdtemp(path.join(DATA_DIRECTORY, 'import-'));
   const sampleDirectory = path.join(workDirectory, 'feeds');
@@ -51,7 +58,10 @@ export async function importFeeds({ feedDirectory, asOf, addressPromise, signal,
       METADATA_SERVER_DETECTION: 'none',
     };
     await runCatalogCommand(
-      ['publish', '--catalog', catalogDirectory, '--project', projectId, '--packs-only'],
+      [
+        ...['publish', '--catalog', catalogDirectory, '--project', projectId],
+        ...(isPacksOnly ? ['--packs-only'] : []),
+      ],
       { env, signal, isQuiet },
     );
   } finally {

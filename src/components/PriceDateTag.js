@@ -6,7 +6,7 @@ import { selectNow } from '../store/deviceSlice.js';
 import { Tag } from './Tag.js';
 
 /** Shows the date of a branch's prices when they are old, and nothing otherwise. */
-export function PriceDateTag({ branch }) {
+export function PriceDateTag({ branch, isCompact }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const now = useSelector(selectNow);
@@ -14,5 +14,12 @@ export function PriceDateTag({ branch }) {
     return null;
   }
   const date = formatShortDate(branch.priceUpdatedAt, now);
-  return <Tag tone="warning" icon="time-outline" label={t('status.branchPricesFrom', { date })} />;
+  return (
+    <Tag
+      isCompact={isCompact}
+      tone="warning"
+      icon="time-outline"
+      label={t('status.branchPricesFrom', { date })}
+    />
+  );
 }

@@ -12,13 +12,13 @@ const TONES = {
 };
 
 /** A small status label. */
-export function Tag({ label, icon, tone = 'neutral' }) {
+export function Tag({ label, icon, tone = 'neutral', isCompact }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <AppText variant="tag" color={foreground} style={styles.label}>
+      <AppText variant="tag" color={foreground} isCompact={isCompact} style={styles.label}>
         {label}
       </AppText>
     </View>

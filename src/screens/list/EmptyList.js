@@ -39,7 +39,6 @@ export function EmptyList() {
               icon="add"
               label={entry.name}
               onPress={() => dispatch(addHistoryItem(entry, 1))}
-              style={styles.chip}
             />
           ))}
         </ChipGroup>
@@ -55,5 +54,4 @@ export function EmptyList() {
 
 const styles = StyleSheet.create({
   chips: { justifyContent: 'center', marginBottom: spacing.xs },
-  chip: { maxWidth: '100%' },
 });

@@ -33,7 +33,7 @@ function CurrentBranchTag({ cheapestBranch }) {
     t('list.currentBranchTotal', { total: formatPrice(total) }),
     missingCount > 0 && t('basket.missingCount', { count: missingCount }),
   );
-  return <Tag icon="location" label={label} />;
+  return <Tag isCompact icon="location" label={label} />;
 }
 
 function CheapestTotal({ branchTotal: { branch, total } }) {
@@ -59,11 +59,14 @@ function TotalTags({ branchTotal: { branch, missingCount } }) {
   return (
     <TagRow>
       <Tag
+        isCompact
         tone={missingCount > 0 ? 'danger' : 'neutral'}
         label={t('basket.missingCount', { count: missingCount })}
       />
-      {customCount > 0 && <Tag tone="warning" label={t('list.unpricedCount', { customCount })} />}
-      <PriceDateTag branch={branch} />
+      {customCount > 0 && (
+        <Tag isCompact tone="warning" label={t('list.unpricedCount', { customCount })} />
+      )}
+      <PriceDateTag isCompact branch={branch} />
       <CurrentBranchTag cheapestBranch={branch} />
     </TagRow>
   );

@@ -24,7 +24,7 @@ function DownloadBanner() {
 }
 
 /** The banners that qualify the prices on a screen. Renders nothing while prices are current. */
-export function PriceStatus({ shouldShowOffline = false, style }) {
+export function PriceStatus({ shouldShowOffline = false }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const dispatch = useDispatch();
@@ -68,7 +68,7 @@ export function PriceStatus({ shouldShowOffline = false, style }) {
   }[notice];
 
   return (
-    <View style={[styles.banners, style]}>
+    <View style={styles.banners}>
       {notice === 'downloading' && <DownloadBanner />}
       {noticeProps && <Banner {...noticeProps} />}
       {staleDate && (

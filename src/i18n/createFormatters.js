@@ -63,6 +63,11 @@ export function createFormatters(t, language) {
     formatPercent: (fraction) => `${Math.round(fraction * 100)}%`,
     formatPriceIncrease: (agorot) => isolateText(`+₪${formatAmount(agorot)}`),
     formatUnitPrice: ({ price, basis }) => t(`units.per.${basis}`, { price: formatPrice(price) }),
+    formatBundle: (quantity, agorot, isWeighted) =>
+      t('product.promotion.bundle', {
+        quantity: isWeighted ? t('units.kg', { amount: quantity }) : quantity,
+        price: formatPrice(agorot),
+      }),
     formatChainName,
     // Branch names are Hebrew. Isolating one lets an English chain name set the direction.
     formatBranchName: ({ chain, name }) =>

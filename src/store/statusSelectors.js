@@ -33,9 +33,11 @@ export function selectSyncStatus(state) {
   return selectStaleDate(state) === null ? 'ok' : 'stale';
 }
 
+export const selectHasPrices = (state) => selectBranchesInRange(state).length > 0;
+
 /** Returns `available`, or why nothing can be priced: `loading`, `noPrices`, `noChains`, `noBranches`. */
 export function selectPriceAvailability(state) {
-  if (selectBranchesInRange(state).length > 0) {
+  if (selectHasPrices(state)) {
     return 'available';
   }
   const [nearestBranch] = selectSyncedBranches(state);

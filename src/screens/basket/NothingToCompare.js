@@ -6,12 +6,12 @@ import { PricesUnavailable } from '../../components/PricesUnavailable.js';
 import { ScreenBody } from '../../components/Screen.js';
 import { WidenRadiusButton } from '../../components/WidenRadiusButton.js';
 import { selectCustomCount } from '../../store/listSelectors.js';
-import { selectPriceAvailability } from '../../store/statusSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 
 /** Shown when no branch in range prices any item of the list. */
 export function NothingToCompare({ onMatch }) {
   const { t } = useTranslation();
-  const hasPrices = useSelector(selectPriceAvailability) === 'available';
+  const hasPrices = useSelector(selectHasPrices);
   const hasCustomItems = useSelector(selectCustomCount) > 0;
   return (
     <ScreenBody>

@@ -5,12 +5,13 @@ import { AppText } from '../../components/AppText.js';
 import { Tag, TagRow } from '../../components/Tag.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectBasketLine } from '../../store/basketSelectors.js';
-import { selectBranchesInRange, selectCurrentBranch } from '../../store/branchSelectors.js';
+import { selectCurrentBranch } from '../../store/branchSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 
 /** The lowest price and its chain, and the price at the branch that the shopper is in. */
 function LinePrices({ line, isWeighted }) {
   const { t } = useTranslation();
-  const { formatChainName, formatPrice, formatUnitPrice } = useFormatters();
+  const { formatBundle, formatChainName, formatPrice, formatUnitPrice } = useFormatters();
   const currentBranch = useSelector(selectCurrentBranch);
   const lowestPrice = getLinePrice(line, line.cheapestBranch.id);
   const priceHere = currentBranch && getLinePrice(line, currentBranch.id);
@@ -18,8 +19,7 @@ function LinePrices({ line, isWeighted }) {
 
   function formatLinePrice({ total, unitPrice }) {
     if (unitPrice === null) {
-      const quantity = isWeighted ? t('units.kg', { amount: line.quantity }) : line.quantity;
-      return t('product.promotion.bundle', { quantity, price: formatPrice(total) });
+      return formatBundle(line.quantity, total, isWeighted);
     }
     return isWeighted ? formatUnitPrice({ price: unitPrice, basis: 'kg' }) : formatPrice(unitPrice);
   }
@@ -46,12 +46,12 @@ function LinePrices({ line, isWeighted }) {
 export function ItemPrice({ listItem }) {
   const { t } = useTranslation();
   const line = useSelector((state) => selectBasketLine(state, listItem.barcode));
-  const hasBranches = useSelector((state) => selectBranchesInRange(state).length > 0);
+  const hasPrices = useSelector(selectHasPrices);
 
   if (line?.cheapestBranch) {
     return <LinePrices line={line} isWeighted={listItem.isWeighted} />;
   }
-  const productReason = line && hasBranches ? 'list.notSoldNearby' : 'list.noPrice';
+  const productReason = line && hasPrices ? 'list.notSoldNearby' : 'list.noPrice';
   return (
     <AppText variant="caption" color="textSecondary">
       {t(listItem.barcode === null ? 'list.customItem' : productReason)}

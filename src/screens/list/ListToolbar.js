@@ -10,7 +10,7 @@ import { selectIsOnline } from '../../store/deviceSlice.js';
 import { selectIsSorting, selectUnreviewedCount } from '../../store/listSelectors.js';
 import { selectIsGrouped, setGrouped } from '../../store/settingsSlice.js';
 import { sortActiveList } from '../../store/sortThunks.js';
-import { selectPriceAvailability } from '../../store/statusSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 import { spacing } from '../../theme/index.js';
 
 function SortButton() {
@@ -44,7 +44,7 @@ export function ListToolbar() {
   const navigation = useNavigation();
   const isGrouped = useSelector(selectIsGrouped);
   const unreviewedCount = useSelector(selectUnreviewedCount);
-  const hasPrices = useSelector(selectPriceAvailability) === 'available';
+  const hasPrices = useSelector(selectHasPrices);
   return (
     <View style={styles.toolbar}>
       <View style={styles.controls}>

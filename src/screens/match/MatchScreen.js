@@ -11,7 +11,7 @@ import { PricesUnavailable } from '../../components/PricesUnavailable.js';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen.js';
 import { useProductProposals } from '../../hooks/useProductProposals.js';
 import { applyProductMatches } from '../../store/listThunks.js';
-import { selectPriceAvailability } from '../../store/statusSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 import { useTheme } from '../../theme/index.js';
 import { ProductPicker } from '../product/ProductPicker.js';
 import { ProposalRow } from './ProposalRow.js';
@@ -21,7 +21,7 @@ export function MatchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const hasPrices = useSelector(selectPriceAvailability) === 'available';
+  const hasPrices = useSelector(selectHasPrices);
   const initialProposals = useProductProposals(route.params?.listItemId);
   const [changesById, setChangesById] = useState({});
   const [pickingItem, setPickingItem] = useState(null);

@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectSyncedBranches } from '../../store/branchSelectors.js';
 import { selectLocation } from '../../store/locationSlice.js';
 import { selectDisabledChainIds } from '../../store/settingsSlice.js';
-import { selectPriceAvailability } from '../../store/statusSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 import { spacing } from '../../theme/index.js';
 
 /** For a known product that no branch in range stocks: says where it is, and how to include it. */
@@ -21,7 +21,7 @@ export function NotStockedNotice({ offers }) {
   const navigation = useNavigation();
   const { radiusKm } = useSelector(selectLocation);
   const disabledChainIds = useSelector(selectDisabledChainIds);
-  const hasPrices = useSelector(selectPriceAvailability) === 'available';
+  const hasPrices = useSelector(selectHasPrices);
   const stockingBranches = useSelector(selectSyncedBranches).filter((branch) =>
     offers.some((offer) => offer.branchId === branch.id),
   );

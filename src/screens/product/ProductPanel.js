@@ -45,7 +45,6 @@ export function ProductPanel({ barcode, onClose, onEditingChange, hasBackdrop })
         {...sheetProps}
         barcode={result.barcode}
         onQuantityChange={setQuantity}
-
         onAdd={(name) => addToList({ name })}
       />
     );

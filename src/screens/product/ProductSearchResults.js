@@ -6,7 +6,7 @@ import { PriceStatus } from '../../components/PriceStatus.js';
 import { PricesUnavailable } from '../../components/PricesUnavailable.js';
 import { ScreenBody } from '../../components/Screen.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
-import { selectPriceAvailability } from '../../store/statusSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 import { SearchResultRow } from './ProductRow.js';
 
 const RESULT_COUNT = 30;
@@ -14,7 +14,7 @@ const RESULT_COUNT = 30;
 /** The products in range that match `query`. `noResultsAction` is offered when there are none. */
 export function ProductSearchResults({ query, onSelect, noResultsAction }) {
   const { t } = useTranslation();
-  const hasPrices = useSelector(selectPriceAvailability) === 'available';
+  const hasPrices = useSelector(selectHasPrices);
   const { products, isPending } = useProductSearch(query, RESULT_COUNT);
 
   if (products.length > 0) {

@@ -11,15 +11,14 @@ const ICONS = { club: 'card-outline', coupon: 'ticket-outline', minimumBasket: '
 /** A tag for each running promotion. Those with a condition are muted: they change no price. */
 export function PromotionTags({ offer, isWeighted }) {
   const { t } = useTranslation();
-  const { formatPrice, formatShortDate } = useFormatters();
+  const { formatBundle, formatPrice, formatShortDate } = useFormatters();
   const now = useSelector(selectNow);
   const formatQuantity = (amount) => t(isWeighted ? 'units.kg' : 'units.unit', { amount });
 
   function describeTerms({ bundleQuantity, bundlePrice, minQuantity, condition }) {
     const price = formatPrice(bundlePrice);
     if (bundleQuantity > 1) {
-      const quantity = isWeighted ? formatQuantity(bundleQuantity) : bundleQuantity;
-      return t('product.promotion.bundle', { quantity, price });
+      return formatBundle(bundleQuantity, bundlePrice, isWeighted);
     }
     if (minQuantity > 1) {
       return t('product.promotion.threshold', { quantity: formatQuantity(minQuantity), price });

@@ -9,13 +9,13 @@ import { Sheet, SheetBody, SheetTextInput } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNameField } from '../../hooks/useNameField.js';
-import { selectPriceAvailability } from '../../store/statusSelectors.js';
+import { selectHasPrices } from '../../store/statusSelectors.js';
 import { AddToListBar } from './AddToListBar.js';
 import { useReportedFlag } from '../../hooks/useReportedFlag.js';
 
 function Explanation({ barcode }) {
   const { t } = useTranslation();
-  const hasPrices = useSelector(selectPriceAvailability) === 'available';
+  const hasPrices = useSelector(selectHasPrices);
   const isWeightLabel = isInStoreBarcode(barcode);
   const stateKey = isWeightLabel ? 'product.weightLabel' : 'product.notFound';
   const title = t(`${stateKey}.title`);

@@ -131,10 +131,14 @@ export function addItemWithToast(entry) {
 }
 
 /** Adds an entry of the item history again. A product that left the catalog is added by name. */
-export function addHistoryItem({ barcode, name }, quantity) {
+export function addHistoryItem({ barcode, name }, typedQuantity, typedName = '') {
   return async (dispatch, getState, { catalog }) => {
     const products = await catalog.getProducts(barcode ? [barcode] : []).catch(() => new Map());
-    dispatch(addItems([{ product: products.get(barcode), name, quantity }]));
+    const product = products.get(barcode);
+    const quantity = product
+      ? getMatchedQuantity({ customName: typedName, quantity: typedQuantity }, product)
+      : typedQuantity;
+    dispatch(addItems([{ product, name, quantity }]));
   };
 }
 
@@ -148,8 +152,11 @@ export function renameItem(listItem, name) {
   return editActiveList(replaceListItems({ listId: listItem.listId, listItems: [renamedItem] }));
 }
 
+/** The quantity is kept unless its unit changes between packages and kilograms. */
 export function replaceProduct(listItem, product) {
-  const listItems = [{ ...listItem, ...getProductFields(product) }];
+  const fields = getProductFields(product);
+  const quantity = fields.isWeighted === listItem.isWeighted ? listItem.quantity : 1;
+  const listItems = [{ ...listItem, ...fields, quantity }];
   return editActiveList(replaceListItems({ listId: listItem.listId, listItems }));
 }
 

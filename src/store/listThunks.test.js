@@ -1,4 +1,5 @@
-import { DAY_MS, NOW } from '../../dev/testing/catalogFixtures.js';
+import { createFakeCatalogSource } from '../../dev/fakes/createFakeCatalogSource.js';
+import { createBuiltCatalog, DAY_MS, NOW } from '../../dev/testing/catalogFixtures.js';
 import { MILK, openApp, openSyncedApp, RICE } from '../../dev/testing/storeHarness.js';
 import { selectItemHistory } from './historySlice.js';
 import {
@@ -20,6 +21,7 @@ import {
   deleteActiveList,
   deleteItems,
   renameItem,
+  replaceProduct,
 } from './listThunks.js';
 import { setCategoryOrder } from './settingsSlice.js';
 import { shareActiveList } from './shareThunks.js';
@@ -249,5 +251,30 @@ describe('shareActiveList', () => {
     app.sharing.shareText.mockRejectedValue(new Error('No share sheet.'));
     await app.dispatch(shareActiveList());
     expect(app.select(selectToast).messageKey).toBe('list.shareFailed');
+  });
+});
+
+describe('a count is not a weight', () => {
+  const BANANA = { barcode: 'produce:banana', name: 'בננה', isWeighted: true };
+
+  test.each([
+    ['בננות', 1],
+    ['קילו בננות', 6],
+  ])('6 of "%s", added as an earlier weighted item, are %i kg', async (typedName, expected) => {
+    const prices = { 'alpha-1': { [BANANA.barcode]: 790 } };
+    const catalog = createBuiltCatalog(prices, { products: { [BANANA.barcode]: BANANA } });
+    const syncedApp = await openSyncedApp({ source: await createFakeCatalogSource(catalog) });
+
+    await syncedApp.dispatch(addHistoryItem(BANANA, 6, typedName));
+
+    expect(syncedApp.getItems()[0].quantity).toBe(expected);
+  });
+
+  test('6 packages swapped for a weighted product become 1 kg', async () => {
+    app.dispatch(addItems([{ product: MILK, quantity: 6 }]));
+
+    app.dispatch(replaceProduct(app.getItems()[0], BANANA));
+
+    expect(app.getItems()[0].quantity).toBe(1);
   });
 });

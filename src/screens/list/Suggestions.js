@@ -83,7 +83,7 @@ export function Suggestions({ addField }) {
         leading={<IconTile icon="time-outline" />}
         title={entry.name}
         subtitle={t('list.earlierItem')}
-        onPress={() => add(addHistoryItem(entry, quantity))}
+        onPress={() => add(addHistoryItem(entry, quantity, name))}
       />
     );
   }
